@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import { creditBalanceSchema, DEFAULT_PREFERENCES } from '@fretside/core';
+
+import { createAccount } from '../../functions/src/account/createAccount';
+import { paths } from '../../functions/src/runtime/paths';
+
+/** Creates an account with a consistent ledger and returns its uid. `credits` are monthly. */
+export async function createTestUser(
+  context,
+  { plan = 'active', credits = 10, inviteCredits = 0, topupCredits = 0 } = {},
+): Promise<string> {
+  const uid = randomUUID();
+  await context.firestore.runTransaction(async (transaction) => {
+    const ledger = createAccount(context, transaction, {
+      uid,
+      email: `${uid}@example.com`,
+      emailHash: uid,
+      preferences: DEFAULT_PREFERENCES,
+      inviteCodeUsed: null,
+    });
+    if (credits > 0) ledger.startMonthlyPeriod('test', credits);
+    ledger.postEntry({
+      bucket: 'invite',
+      delta: inviteCredits,
+      reason: 'invite',
+      sourceId: 'test',
+    });
+    ledger.postEntry({ bucket: 'topup', delta: topupCredits, reason: 'topup', sourceId: 'test' });
+    ledger.commit();
+    transaction.update(context.firestore.doc(paths.entitlement(uid)), { status: plan });
+  });
+  return uid;
+}
+
+export async function getBalance(context, uid) {
+  const snapshot = await context.firestore.doc(paths.creditBalance(uid)).get();
+  return creditBalanceSchema.parse(snapshot.data());
+}
+
+export async function listLedgerEntries(context, uid) {
+  const { docs } = await context.firestore.collection(paths.creditLedger(uid)).get();
+  return docs.map((snapshot) => snapshot.data());
+}
+
+/** Checks that each bucket equals the sum of its ledger entries and is not negative. */
+export async function expectConsistentLedger(context, uid) {
+  const [balance, entries] = await Promise.all([
+    getBalance(context, uid),
+    listLedgerEntries(context, uid),
+  ]);
+  const ledgerSums = { monthly: 0, invite: 0, topup: 0 };
+  for (const { bucket, delta } of entries) ledgerSums[bucket] += delta;
+  expect(balance).toEqual(ledgerSums);
+  expect(Math.min(...Object.values(balance))).toBeGreaterThanOrEqual(0);
+}
