@@ -1,0 +1,2 @@
+export * from './fingeringText';
+export * from './speechText';
