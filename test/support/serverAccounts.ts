@@ -12,13 +12,13 @@ export async function createTestUser(
 ): Promise<string> {
   const uid = randomUUID();
   await context.firestore.runTransaction(async (transaction) => {
-    const ledger = createAccount(context, transaction, {
+    const ledger = createAccount(
+      context,
+      transaction,
       uid,
-      email: `${uid}@example.com`,
-      emailHash: uid,
-      preferences: DEFAULT_PREFERENCES,
-      inviteCodeUsed: null,
-    });
+      `${uid}@example.com`,
+      DEFAULT_PREFERENCES,
+    );
     if (credits > 0) ledger.startMonthlyPeriod('test', credits);
     ledger.postEntry({
       bucket: 'invite',

@@ -23,3 +23,10 @@ export const paths = {
   rateLimits: 'rateLimits',
   deletionRequests: 'deletionRequests',
 };
+
+/** The uid in a path below `users/{uid}`. */
+export function getOwnerUid(path: string): string {
+  const [collectionId, uid] = path.split('/');
+  if (collectionId !== 'users' || !uid) throw new RangeError(`Path ${path} is not below a user`);
+  return uid;
+}

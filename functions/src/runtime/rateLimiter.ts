@@ -10,8 +10,8 @@ import { runTransaction, type ServerContext } from './serverContext';
 /** Each limit is a list of sliding windows, all of which apply. */
 export const RATE_LIMITS = {
   // Per email address.
+  loginCodeResend: [{ maxCount: 1, windowMs: LOGIN_CODE_RESEND_SECONDS * SECOND_MS }],
   loginCode: [
-    { maxCount: 1, windowMs: LOGIN_CODE_RESEND_SECONDS * SECOND_MS },
     { maxCount: 5, windowMs: HOUR_MS },
     { maxCount: 10, windowMs: DAY_MS },
   ],
@@ -34,7 +34,8 @@ export const RATE_LIMITS = {
   ],
   memoryEdit: [{ maxCount: 120, windowMs: HOUR_MS }],
   report: [{ maxCount: 20, windowMs: DAY_MS }],
-  storeRequest: [{ maxCount: 60, windowMs: HOUR_MS }],
+  purchaseRedemption: [{ maxCount: 60, windowMs: HOUR_MS }],
+  entitlementRefresh: [{ maxCount: 20, windowMs: HOUR_MS }],
 } satisfies Record<string, { maxCount: number; windowMs: number }[]>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
@@ -49,6 +50,8 @@ export interface RateLimiter {
   assertAvailable(name: RateLimitName): void;
   /** Writes one event in the transaction. */
   recordEvent(name: RateLimitName): void;
+  /** Removes the latest event in the transaction. */
+  releaseEvent(name: RateLimitName): void;
 }
 
 /** Reads all the limits of a subject (a uid, or the hash of an address) with one document read. */
@@ -61,6 +64,11 @@ export async function readRateLimiter(
   const snapshot = await transaction.get(reference);
   const events = parseOptionalDocument(rateLimitDocumentSchema, snapshot)?.events ?? {};
   const nowMs = getNowMs();
+
+  function writeEvents(name: RateLimitName, eventTimesMs: number[]): void {
+    events[name] = eventTimesMs;
+    transaction.set(reference, toDocumentData({ events, expiresAt: nowMs + MAX_WINDOW_MS }));
+  }
 
   return {
     assertAvailable(name) {
@@ -76,8 +84,10 @@ export async function readRateLimiter(
     recordEvent(name) {
       const longestWindowMs = Math.max(...RATE_LIMITS[name].map(({ windowMs }) => windowMs));
       const recentEvents = (events[name] ?? []).filter((ms) => ms > nowMs - longestWindowMs);
-      events[name] = [...recentEvents, nowMs];
-      transaction.set(reference, toDocumentData({ events, expiresAt: nowMs + MAX_WINDOW_MS }));
+      writeEvents(name, [...recentEvents, nowMs]);
+    },
+    releaseEvent(name) {
+      writeEvents(name, events[name]?.slice(0, -1) ?? []);
     },
   };
 }
