@@ -20,3 +20,13 @@ export const TEST_PROFILE: BackendProfile = {
   bindHost: '127.0.0.1',
   ports: { auth: 19099, firestore: 18080, functions: 15001, smtp: 11025, inbox: 11080 },
 };
+
+/** The variables that point the Firebase Admin SDK at a profile's emulators. */
+export function getEmulatorEnvironment({ ports }: BackendProfile): Record<string, string> {
+  return {
+    GCLOUD_PROJECT: DEMO_PROJECT_ID,
+    FIRESTORE_EMULATOR_HOST: `127.0.0.1:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `127.0.0.1:${ports.auth}`,
+    METADATA_SERVER_DETECTION: 'none',
+  };
+}
