@@ -1,0 +1,27 @@
+import type { Page } from 'playwright-core';
+
+import type { TestAccountOptions } from '../../dev/testBackendClient';
+
+export interface SceneContext {
+  page: Page;
+  /** Presses the topmost visible control with this label. */
+  press: (label: string | RegExp) => Promise<void>;
+  waitForText: (text: string | RegExp) => Promise<void>;
+  /** Saves `<name>.light.png` and `<name>.dark.png`, and `<name>.small.png` for a main screen. */
+  capture: (name: string, options?: CaptureOptions) => Promise<void>;
+}
+
+export interface CaptureOptions {
+  /** Also captures at 320x568. */
+  isMainScreen?: boolean;
+  isLandscape?: boolean;
+}
+
+/** One walk through the app from a fresh install. */
+export interface Scene {
+  name: string;
+  /** Signs in to a new account with these options. Without it the user is a visitor. */
+  account?: TestAccountOptions;
+  isLeftHanded?: boolean;
+  run(context: SceneContext): Promise<void>;
+}

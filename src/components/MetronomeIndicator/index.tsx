@@ -1,0 +1,3 @@
+export function MetronomeIndicator() {
+  return null;
+}

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing, type ThemeColors } from '@/themes/tokens';
+import { useTheme } from '@/themes/useTheme';
+
+import { Text, type TextColor } from '../Text';
+import { Touchable } from '../Touchable';
+
+const VARIANTS = {
+  primary: { fill: 'text', text: 'invertedText' },
+  secondary: { fill: 'fill', text: 'text' },
+  destructive: { fill: 'dangerText', text: 'invertedText' },
+  plain: { fill: null, text: 'text' },
+} satisfies Record<string, { fill: keyof ThemeColors | null; text: TextColor }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  isCompact?: boolean;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: Icon,
+  isCompact,
+  isLoading,
+  isDisabled,
+  style,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { fill, text } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      onPress={isLoading ? undefined : () => onPress()}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        fill && { backgroundColor: colors[fill] },
+        style,
+      ]}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={colors[text]} />
+      ) : (
+        Icon && <Icon size={18} color={colors[text]} />
+      )}
+      <Text
+        variant={isCompact ? 'label' : 'bodyStrong'}
+        color={text}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.small,
+    borderRadius: radii.round,
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ChordDetailScreen() {
+  return (
+    <Screen header="back" title="ChordDetail">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function CircleScreen() {
+  return (
+    <Screen header="back" title="Circle">
+      {null}
+    </Screen>
+  );
+}

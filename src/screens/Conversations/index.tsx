@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ConversationsScreen() {
+  return (
+    <Screen header="back" title="Conversations">
+      {null}
+    </Screen>
+  );
+}

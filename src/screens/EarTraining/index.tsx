@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function EarTrainingScreen() {
+  return (
+    <Screen header="back" title="EarTraining">
+      {null}
+    </Screen>
+  );
+}

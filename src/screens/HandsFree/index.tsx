@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function HandsFreeScreen() {
+  return (
+    <Screen header="back" title="HandsFree">
+      {null}
+    </Screen>
+  );
+}

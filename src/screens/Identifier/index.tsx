@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function IdentifierScreen() {
+  return (
+    <Screen header="back" title="Identifier">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function MetronomeScreen() {
+  return (
+    <Screen header="back" title="Metronome">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function NoteMapScreen() {
+  return (
+    <Screen header="back" title="NoteMap">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ProgressionsScreen() {
+  return (
+    <Screen header="tab" title="Progressions">
+      {null}
+    </Screen>
+  );
+}

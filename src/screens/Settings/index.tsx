@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function SettingsScreen() {
+  return (
+    <Screen header="tab" title="Settings">
+      {null}
+    </Screen>
+  );
+}

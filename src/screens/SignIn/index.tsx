@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function SignInScreen() {
+  return (
+    <Screen header="back" title="SignIn">
+      {null}
+    </Screen>
+  );
+}

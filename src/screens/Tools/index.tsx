@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ToolsScreen() {
+  return (
+    <Screen header="tab" title="Tools">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function TunerScreen() {
+  return (
+    <Screen header="back" title="Tuner">
+      {null}
+    </Screen>
+  );
+}

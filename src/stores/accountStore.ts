@@ -1,0 +1,108 @@
+import {
+  type CreditBalance,
+  getErrorCode,
+  hasTutorAccess,
+  type PlanStatus,
+  planStatusSchema,
+} from '@fretside/core';
+import * as z from 'zod';
+import { createStore } from 'zustand';
+
+import { readAccountCopy, writeAccountCopy } from './accountCopy';
+import { subscribeToResume } from './connectivityStore';
+import { createPreferencesSync } from './preferencesSync';
+import type { AccountScope } from './scope';
+import { createAccountStoreHook } from './scopeContext';
+
+const profileSchema = planStatusSchema.extend({ email: z.string() });
+const PROFILE_FORMAT = { key: 'profile', version: 1, schema: profileSchema };
+
+export type Profile = z.infer<typeof profileSchema>;
+
+interface AccountState {
+  /** Null until the device's copy or the server's data has loaded. */
+  profile: Profile | null;
+  /** Why the last refresh failed, or null. */
+  loadError: unknown;
+  /** Never rejects. Concurrent calls share one request. */
+  refreshAccount: () => Promise<void>;
+  setPlanStatus: (planStatus: PlanStatus) => void;
+  setBalance: (balance: CreditBalance) => void;
+}
+
+function isRenewalDue({ entitlement }: PlanStatus): boolean {
+  if (entitlement.status === 'none') return false;
+  return entitlement.status !== 'active' || (entitlement.renewsAt ?? 0) <= Date.now();
+}
+
+export function createAccountStore(account: AccountScope) {
+  const { backend } = account.app.services;
+  let runningRefresh: Promise<void> | null = null;
+  /** Counts purchases and turns, whose results are newer than a read that was already under way. */
+  let localUpdateCount = 0;
+
+  const store = createStore<AccountState>(() => ({
+    profile: null,
+    loadError: null,
+    refreshAccount() {
+      runningRefresh ??= loadAccount()
+        .catch(handleLoadError)
+        .finally(() => (runningRefresh = null));
+      return runningRefresh;
+    },
+    setPlanStatus: updateProfile,
+    setBalance: (balance) => updateProfile({ balance }),
+  }));
+
+  function saveProfile(profile: Profile): void {
+    store.setState({ profile, loadError: null });
+    void writeAccountCopy(account, PROFILE_FORMAT, profile);
+  }
+
+  function updateProfile(changes: Partial<PlanStatus>): void {
+    const { profile } = store.getState();
+    if (!profile) return;
+    localUpdateCount += 1;
+    saveProfile({ ...profile, ...changes });
+  }
+
+  async function loadAccount(): Promise<void> {
+    store.setState({ loadError: null });
+    const updateCountBeforeRead = localUpdateCount;
+    const isCurrent = () => !account.isDisposed && localUpdateCount === updateCountBeforeRead;
+    const applyPreferences = account.getInstance(createPreferencesSync).beginDownload();
+
+    const { user, ...planStatus } = await backend.readAccount(account.userId);
+    if (!isCurrent()) return;
+    applyPreferences(user);
+    saveProfile({ email: user.email, ...planStatus });
+
+    if (!isRenewalDue(planStatus)) return;
+    const refreshedPlanStatus = await backend.callFunction('refreshEntitlement', {});
+    if (isCurrent()) saveProfile({ email: user.email, ...refreshedPlanStatus });
+  }
+
+  async function handleLoadError(error: unknown): Promise<void> {
+    if (account.isDisposed) return;
+    store.setState({ loadError: error });
+    // The account was deleted on another device.
+    if (getErrorCode(error) === 'unauthenticated') await backend.signOut();
+  }
+
+  void readAccountCopy(account, PROFILE_FORMAT).then((storedProfile) => {
+    store.setState(({ profile }) => ({ profile: profile ?? storedProfile }));
+  });
+  const { refreshAccount } = store.getState();
+  void refreshAccount();
+  account.onDispose(subscribeToResume(account.app, () => void refreshAccount()));
+
+  return store;
+}
+
+export const useAccountStore = createAccountStoreHook(createAccountStore);
+
+/** True if the account has loaded and has no plan that includes the tutor. */
+export function needsPlan(account: AccountScope): boolean {
+  const { profile } = account.getInstance(createAccountStore).getState();
+  return profile !== null && !hasTutorAccess(profile.entitlement);
+}

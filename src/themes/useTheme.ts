@@ -1,0 +1,15 @@
+import { useColorScheme } from 'react-native';
+
+import { type ThemeColors, themeColors } from './tokens';
+
+interface Theme {
+  scheme: 'light' | 'dark';
+  colors: ThemeColors;
+}
+
+const LIGHT_THEME: Theme = { scheme: 'light', colors: themeColors.light };
+const DARK_THEME: Theme = { scheme: 'dark', colors: themeColors.dark };
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
