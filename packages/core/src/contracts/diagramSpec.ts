@@ -88,7 +88,15 @@ export const diagramSpecSchema = z.discriminatedUnion('type', [
     ]),
   ),
   // One character per eighth note: D down, U up, - no stroke.
-  defineSpec('strum', z.object({ pattern: z.string().regex(/^[DU-]{4,16}$/) })),
+  defineSpec(
+    'strum',
+    z.object({
+      pattern: z.string().regex(/^[DU-]{4,16}$/),
+      /** Unset follows the pattern's length: 4 is 2/4, 6 or 12 is 3/4, 8 or 16 is 4/4. */
+      timeSig: z.enum(['2/4', '3/4', '4/4', '6/8']).optional(),
+      feel: z.enum(['straight', 'swing']).optional(),
+    }),
+  ),
   defineSpec('circle_of_fifths', z.object({ root: noteNameSchema, mode: z.enum(KEY_MODES) })),
 ]);
 export type DiagramSpec = z.infer<typeof diagramSpecSchema>;

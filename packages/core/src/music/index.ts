@@ -1,7 +1,21 @@
+export { resolveVoicing } from './diagrams/chordShapes';
+export { UnresolvableDiagramError } from './diagrams/errors';
+export { resolveDiagram, tryResolveDiagram } from './diagrams/resolveDiagram';
 export type * from './diagrams/types';
+export * from './naming/rankChordNames';
 export * from './progressions/catalog';
+export { resolveProgression } from './progressions/resolveProgression';
+export { getStrumTiming } from './progressions/strumTiming';
 export * from './progressions/types';
-export type { ChordQuality } from './theory/chordQualities';
+export * from './search/chordQuery';
+export * from './search/searchVoicings';
+export {
+  CHORD_QUALITIES,
+  getChordSemitones,
+  getChordSuffix,
+  type ChordQuality,
+} from './theory/chordQualities';
+export { getChordName, type Chord } from './theory/chords';
 export {
   getFretMidi,
   listSoundingMidis,
@@ -11,4 +25,6 @@ export {
   STRING_COUNT,
 } from './theory/fretboard';
 export * from './theory/notes';
+export { getVoicing, listChordVoicings, listVoicings } from './voicings/library';
+export * from './voicings/selectVoicings';
 export * from './voicings/types';

@@ -1,5 +1,7 @@
+import { getDegreeName, getIntervalPitchClass } from './spelling';
+
 /**
- * In display order. Intervals use tonal's notation. `optional` lists the tones that a six-string
+ * Intervals use tonal's notation. `optional` lists the tones that a six-string
  * voicing may omit, besides a perfect fifth. `rarity` orders the names of one shape: 0 is simplest.
  * Voicing ids contain `suffix`, so a suffix never changes.
  */
@@ -39,6 +41,10 @@ const CHORD_QUALITY_TABLE = {
   '9b5': { suffix: '9b5', intervals: '1P 3M 5d 7m 9M', rarity: 4 },
   '9#5': { suffix: '9#5', intervals: '1P 3M 5A 7m 9M', rarity: 4 },
   '9#11': { suffix: '9#11', intervals: '1P 3M 5P 7m 9M 11A', optional: '9M', rarity: 4.5 },
+  '7#5b9': { suffix: '7#5b9', intervals: '1P 3M 5A 7m 9m', rarity: 5 },
+  '7#5#9': { suffix: '7#5#9', intervals: '1P 3M 5A 7m 9A', rarity: 5 },
+  '13b9': { suffix: '13b9', intervals: '1P 3M 5P 7m 9m 13M', rarity: 5 },
+  '13sus4': { suffix: '13sus4', intervals: '1P 4P 5P 7m 9M 13M', optional: '9M', rarity: 5 },
   '9sus4': { suffix: '9sus4', intervals: '1P 4P 5P 7m 9M', rarity: 3 },
   '7sus2': { suffix: '7sus2', intervals: '1P 2M 5P 7m', rarity: 4 },
   add11: { suffix: 'add11', intervals: '1P 3M 5P 11P', rarity: 4 },
@@ -53,3 +59,86 @@ const CHORD_QUALITY_TABLE = {
 } as const;
 
 export type ChordQuality = keyof typeof CHORD_QUALITY_TABLE;
+
+// Integer-like keys come first in an object, so the display order cannot be the table's key order.
+const EVERYDAY_QUALITIES: readonly ChordQuality[] = [
+  'major',
+  'minor',
+  '7',
+  'm7',
+  'maj7',
+  '5',
+  'sus2',
+  'sus4',
+  'add9',
+  '6',
+  'm6',
+  '7sus4',
+  'dim',
+  'dim7',
+  'm7b5',
+  'aug',
+  '9',
+  'm9',
+  'maj9',
+  'madd9',
+  '6/9',
+  'm6/9',
+  '11',
+  'm11',
+  'maj11',
+  '13',
+];
+
+/** In display order, the everyday qualities first. */
+export const CHORD_QUALITIES: readonly ChordQuality[] = [
+  ...new Set([...EVERYDAY_QUALITIES, ...(Object.keys(CHORD_QUALITY_TABLE) as ChordQuality[])]),
+];
+
+export interface ChordTone {
+  interval: string;
+  /** Above the root, 0-11. */
+  semitones: number;
+  degree: string;
+  isOptional: boolean;
+}
+
+const tonesByQuality = new Map<ChordQuality, readonly ChordTone[]>();
+
+export function listChordTones(quality: ChordQuality): readonly ChordTone[] {
+  const cachedTones = tonesByQuality.get(quality);
+  if (cachedTones) return cachedTones;
+  const definition = CHORD_QUALITY_TABLE[quality];
+  const intervals = listChordIntervals(quality);
+  const optionalIntervals = 'optional' in definition ? definition.optional.split(' ') : [];
+  // A triad needs its fifth; a larger chord implies it.
+  if (intervals.length > 3) optionalIntervals.push('5P');
+  const tones = intervals.map((interval) => ({
+    interval,
+    semitones: getIntervalPitchClass(interval),
+    degree: getDegreeName(interval),
+    isOptional: optionalIntervals.includes(interval),
+  }));
+  tonesByQuality.set(quality, tones);
+  return tones;
+}
+
+export function listChordIntervals(quality: ChordQuality): string[] {
+  return CHORD_QUALITY_TABLE[quality].intervals.split(' ');
+}
+
+/** Returns the semitones above the root, 0-11, in ascending order. */
+export function getChordSemitones(quality: ChordQuality): number[] {
+  return listChordTones(quality)
+    .map(({ semitones }) => semitones)
+    .sort((left, right) => left - right);
+}
+
+/** Returns the ASCII text after the root: "" for major, "m7b5". */
+export function getChordSuffix(quality: ChordQuality): string {
+  return CHORD_QUALITY_TABLE[quality].suffix;
+}
+
+export function getChordRarity(quality: ChordQuality): number {
+  return CHORD_QUALITY_TABLE[quality].rarity;
+}

@@ -1,0 +1,89 @@
+import type { CagedShape } from '../../packages/core/src/contracts/diagramSpec';
+import type { ChordQuality } from '../../packages/core/src/music/theory/chordQualities';
+import { MUTED_FRET } from '../../packages/core/src/music/theory/fretboard';
+import { getBassPitchClass } from '../../packages/core/src/music/voicings/encoding';
+import {
+  findBarres,
+  getFrettedRange,
+  OPEN_POSITION_LAST_FRET,
+} from '../../packages/core/src/music/voicings/fingering';
+import type { Difficulty } from '../../packages/core/src/music/voicings/types';
+import type { SourceVoicing } from './sources';
+
+const CAGED_QUALITIES: readonly ChordQuality[] = ['major', 'minor', '7', 'm7', 'maj7'];
+/** By the root's string: the shape that lies above the root's fret, and the one below it. */
+const CAGED_SHAPES_BY_STRING: readonly (readonly [CagedShape, CagedShape])[] = [
+  ['E', 'G'],
+  ['A', 'C'],
+  ['D', 'E'],
+];
+const SOURCE_COSTS = { first: 0, standard: 0, other: 4, database: 3 };
+
+export function isInversion({ frets, root, slashBass }: SourceVoicing): boolean {
+  return getBassPitchClass(frets) !== (slashBass ?? root);
+}
+
+function isOpenPosition(frets: readonly number[]): boolean {
+  return frets.includes(0) && Math.max(...frets) <= OPEN_POSITION_LAST_FRET;
+}
+
+/** Scores the effort of a shape: about 0 for Em, 3 for a full barre, 6 for a wide stretch. */
+function getEffort({ frets, fingers }: SourceVoicing): number {
+  const { firstFret, lastFret } = getFrettedRange(frets);
+  const stretchCost = [0, 0, 0.5, 2.25, 4.5][lastFret - firstFret]!;
+  const barreCosts = findBarres(frets, fingers).map((barre) => {
+    const stringCount = barre.toStringIndex - barre.fromStringIndex + 1;
+    return (stringCount > 3 ? 2 : stringCount - 1.5) + (barre.finger === 1 ? 0 : 1);
+  });
+  const fingerCount = new Set(fingers.filter((finger) => finger > 0)).size;
+  const innerMuteCount = frets.filter(
+    (fret, stringIndex) =>
+      fret === MUTED_FRET &&
+      frets.slice(0, stringIndex).some((other) => other !== MUTED_FRET) &&
+      frets.slice(stringIndex).some((other) => other !== MUTED_FRET),
+  ).length;
+  return (
+    stretchCost +
+    barreCosts.reduce((sum, cost) => sum + cost, 0) +
+    (fingerCount === 4 ? 0.75 : 0) +
+    innerMuteCount * 0.75
+  );
+}
+
+export function getDifficulty(voicing: SourceVoicing): Difficulty {
+  const effort = getEffort(voicing);
+  if (effort >= 4.5) return 'advanced';
+  const isNearNut = isOpenPosition(voicing.frets) || Math.max(...voicing.frets) <= 3;
+  return effort <= 1.5 && (isNearNut || voicing.quality === '5') ? 'beginner' : 'intermediate';
+}
+
+export function getCagedShape(voicing: SourceVoicing): CagedShape | null {
+  const { frets, quality, slashBass } = voicing;
+  const soundingFrets = frets.filter((fret) => fret !== MUTED_FRET);
+  const isCagedChord =
+    CAGED_QUALITIES.includes(quality) &&
+    slashBass === null &&
+    !isInversion(voicing) &&
+    soundingFrets.length >= 4 &&
+    (!frets.includes(0) || isOpenPosition(frets));
+  if (!isCagedChord) return null;
+  const shapes = CAGED_SHAPES_BY_STRING[frets.findIndex((fret) => fret !== MUTED_FRET)]!;
+  return soundingFrets[0]! - Math.min(...soundingFrets) >= 2 ? shapes[1] : shapes[0];
+}
+
+/** Lower comes earlier: the listed first shapes, then root position, each by effort and height. */
+export function getTeachingCost(voicing: SourceVoicing): number {
+  if (voicing.source === 'first') return 0;
+  const { frets, source } = voicing;
+  const hasDistantOpenString = frets.includes(0) && !isOpenPosition(frets);
+  // A standard shape is taught for its position on the neck, whatever its effort.
+  const effort = source === 'standard' ? 2 : getEffort(voicing);
+  return (
+    1 +
+    (isInversion(voicing) ? 100 : 0) +
+    (isOpenPosition(frets) && effort <= 1.5 ? 0 : SOURCE_COSTS[source]) +
+    (hasDistantOpenString ? 2 : 0) +
+    effort +
+    getFrettedRange(frets).firstFret * 0.4
+  );
+}
