@@ -22,13 +22,15 @@ const PICK_POSITION = 0.13;
 /** Higher notes are fretted, so the same spot is a larger fraction of the vibrating length. */
 const MAX_PICK_POSITION = 0.3;
 const HIGH_E_HZ = 329.63;
+/** The share of the pulse's first edge that its second leaves, which knocks the body directly. */
+const BODY_KNOCK_SHARE = 0.3;
 
 /** The time in which the low E's fundamental falls by 60 dB. Higher notes die sooner. */
 const LOW_E_DECAY_SECONDS = 7;
 const DECAY_EXPONENT = -0.4;
 /** The additional damping of the low E's partials at `TREBLE_HZ`. Plain strings ring brighter. */
-const LOW_E_TREBLE_DAMPING_DB_PER_SECOND = 90;
-const TREBLE_DAMPING_EXPONENT = -0.3;
+const LOW_E_TREBLE_DAMPING_DB_PER_SECOND = 70;
+const TREBLE_DAMPING_EXPONENT = -0.65;
 const TREBLE_HZ = 3000;
 
 export interface PluckedString {
@@ -77,7 +79,7 @@ function createExcitation(frequencyHz: number): Float32Array {
   const excitation = new Float32Array(stepResponse.length + pulseWidth);
   excitation.set(stepResponse);
   for (let index = 0; index < stepResponse.length; index++) {
-    excitation[index + pulseWidth]! -= stepResponse[index]!;
+    excitation[index + pulseWidth]! -= (1 - BODY_KNOCK_SHARE) * stepResponse[index]!;
   }
   return excitation;
 }
