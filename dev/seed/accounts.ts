@@ -14,6 +14,7 @@ import { redeemPurchase } from '../../functions/src/billing/redeemPurchase';
 import { readLedger } from '../../functions/src/credits/ledger';
 import { runTransaction, type ServerContext } from '../../functions/src/runtime/serverContext';
 import { createFakeBillingServices, endFakeSubscriptionPeriod } from '../functions/fakeStore';
+import { conversationSeedSchema, seedConversations } from './conversations';
 
 const SOURCE_ID = 'seed';
 
@@ -25,7 +26,7 @@ export const accountSeedSchema = z.strictObject({
   inviteCredits: z.int().min(0).nullish(),
   email: emailSchema.nullish(),
   preferences: preferencesSchema.nullish(),
-  conversations: z.unknown().optional(),
+  conversations: conversationSeedSchema.nullish(),
 });
 export type AccountSeed = z.infer<typeof accountSeedSchema>;
 
@@ -58,7 +59,7 @@ function seedCredits(context: ServerContext, uid: string, { credits, inviteCredi
 export async function seedAccount(
   context: ServerContext,
   seed: AccountSeed,
-): Promise<{ uid: string; email: string }> {
+): Promise<{ uid: string; email: string; conversationIds: string[] }> {
   const uid = randomUUID();
   const email = seed.email ?? `${uid}@example.com`;
   const preferences = seed.preferences ?? DEFAULT_PREFERENCES;
@@ -67,5 +68,6 @@ export async function seedAccount(
   });
   await seedPlan(context, uid, seed.plan);
   await seedCredits(context, uid, seed);
-  return { uid, email };
+  const conversationIds = await seedConversations(context, uid, seed.conversations ?? {});
+  return { uid, email, conversationIds };
 }

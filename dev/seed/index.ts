@@ -15,7 +15,7 @@ const ACCOUNTS: { email: string; description: string; seed: AccountSeed }[] = [
   {
     email: 'subscriber@example.com',
     description: 'a plan, 10 credits and some history',
-    seed: { plan: 'active', credits: 10 },
+    seed: { plan: 'active', credits: 10, conversations: 'sample' },
   },
   {
     email: 'nocredits@example.com',
@@ -31,7 +31,7 @@ const ACCOUNTS: { email: string; description: string; seed: AccountSeed }[] = [
   {
     email: 'expired@example.com',
     description: 'an expired plan and some history',
-    seed: { plan: 'expired', credits: 0 },
+    seed: { plan: 'expired', credits: 0, conversations: 'sample' },
   },
 ];
 

@@ -4,9 +4,11 @@ import { createBillingFunctions } from './billing/billingFunctions';
 import type { BillingServices } from './billing/redeemPurchase';
 import { createCreditFunctions } from './credits/creditFunctions';
 import type { ServerContext } from './runtime/serverContext';
+import type { TutorModels } from './tutor/model/types';
+import { createTutorFunctions } from './tutor/tutorFunctions';
 
 /** Everything that touches a vendor or a store. */
-export type Services = AuthServices & BillingServices;
+export type Services = AuthServices & BillingServices & TutorModels;
 
 /**
  * Defines every function. `createServices` runs on first use, because the Firebase CLI loads this
@@ -21,5 +23,6 @@ export function createFunctions(context: ServerContext, createServices: () => Se
     ...createAccountFunctions(context),
     ...createBillingFunctions(context, getServices),
     ...createCreditFunctions(context),
+    ...createTutorFunctions(context, getServices),
   };
 }

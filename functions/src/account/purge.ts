@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { HOUR_MS } from '../runtime/durations';
+import { DAY_MS, HOUR_MS } from '../runtime/durations';
 import { getOwnerUid, paths } from '../runtime/paths';
 import { deleteQueryResults, processQueryResults } from '../runtime/scheduledJobs';
 import type { ServerContext } from '../runtime/serverContext';
@@ -8,6 +8,8 @@ import { deleteAuthRecord } from './deleteAccount';
 
 /** A turn that was running at deletion must still find the conversation marked as deleted. */
 const CONVERSATION_PURGE_DELAY_MS = HOUR_MS;
+/** A report copies an answer, and a deleted conversation's text must be gone within 30 days. */
+const REPORT_RETENTION_MS = 28 * DAY_MS;
 
 /**
  * Erases deleted accounts. `storeTransactions` stay: they name no user, and prevent a second grant.
@@ -41,14 +43,12 @@ export function purgeDeletedConversations(context: ServerContext): Promise<numbe
     .orderBy('deletedAt');
   return processQueryResults(context, conversations, async ({ id: conversationId, ref }) => {
     const uid = getOwnerUid(ref.path);
-    const queryByConversation = (path: string) =>
-      firestore.collection(path).where('conversationId', '==', conversationId);
+    const endedTurns = firestore
+      .collection(paths.turns(uid))
+      .where('conversationId', '==', conversationId)
+      .where('state', 'in', ['settled', 'refunded']);
     await firestore.recursiveDelete(firestore.collection(paths.messages(uid, conversationId)));
-    await deleteQueryResults(context, queryByConversation(paths.reports(uid)));
-    await deleteQueryResults(
-      context,
-      queryByConversation(paths.turns(uid)).where('state', 'in', ['settled', 'refunded']),
-    );
+    await deleteQueryResults(context, endedTurns);
     await ref.delete();
   });
 }
@@ -59,4 +59,10 @@ export function purgeExpiredDocuments(context: ServerContext, path: string): Pro
     context,
     context.firestore.collection(path).where('expiresAt', '<=', now),
   );
+}
+
+export function purgeOldReports(context: ServerContext): Promise<number> {
+  const cutoff = Timestamp.fromMillis(context.getNowMs() - REPORT_RETENTION_MS);
+  const reports = context.firestore.collectionGroup('reports').where('createdAt', '<=', cutoff);
+  return deleteQueryResults(context, reports);
 }
