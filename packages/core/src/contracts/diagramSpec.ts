@@ -78,7 +78,11 @@ export const diagramSpecSchema = z.discriminatedUnion('type', [
   defineSpec(
     'progression',
     z.union([
-      z.object({ progressionId: z.string() }),
+      z.object({
+        progressionId: z.string(),
+        /** Transposes the catalogue entry to this tonic. */
+        root: noteNameSchema.optional(),
+      }),
       z.object({
         root: noteNameSchema,
         mode: z.enum(KEY_MODES),

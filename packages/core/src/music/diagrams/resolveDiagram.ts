@@ -41,7 +41,11 @@ function resolveSpec({ type, params }: DiagramSpec, options: SpellingOptions): R
       if (!progression) {
         throw new UnresolvableDiagramError(`unknown progressionId "${params.progressionId}"`);
       }
-      return resolveProgression(progression, options);
+      if (params.root === undefined) return resolveProgression(progression, options);
+      return resolveProgression(progression, {
+        tonicPitchClass: getNotePitchClass(params.root),
+        preferFlats: params.root.endsWith('b'),
+      });
     }
     case 'strum':
       return resolveStrum(params);
