@@ -73,7 +73,7 @@ const CHORD_SYMBOL = new RegExp(
 const CHORD_CHAIN = new RegExp(`${WORD_START}${CHORD}(?:${DASH}${CHORD}${WORD_END})+`, 'g');
 const ROMAN_NUMERAL = new RegExp(`${WORD_START}${NUMERAL}${WORD_END}(?!['’]\\w)`, 'g');
 const NUMERAL_CHAIN = new RegExp(
-  `${WORD_START}${NUMERAL}(?:(?:${DASH}|/| )${NUMERAL}${WORD_END}(?!['’]\\w))+`,
+  `${WORD_START}${NUMERAL}(?:(?:${DASH}|/| (?!I [a-z]))${NUMERAL}${WORD_END}(?!['’]\\w))+`,
   'g',
 );
 /** A quality without a root, or an altered degree: "maj7", "m7♭5", "♭3". */
@@ -82,7 +82,8 @@ const LONE_SUFFIX = new RegExp(
   'g',
 );
 const DEGREE_CHAIN = /(?<![\w-–])[#♯b♭]?\d(?:[-–][#♯b♭]?\d{1,2}){2,}(?![\w-–])/g;
-const STRUM_PATTERN = /(?<![\w-])-?[DU]+(?:(?:-+| +| - |, )[DU]+(?![\w#♯♭/]))*-*(?![\w#♯♭/])/g;
+const STRUM_PATTERN =
+  /(?<![\w-])-?[DU]+(?:(?:-+| +| - |, (?=[DU]\b))[DU]+(?![\w#♯♭/]))*-*(?![\w#♯♭/])/g;
 const STEP_PATTERN = /\b[WH](?:[-–, ]+[WH]\b){2,}/g;
 const FRACTION = /(?<![\w/])(\d{1,2})\/(2|4|8|9|16)(?![\w/])/g;
 
@@ -136,7 +137,8 @@ function replaceRomanNumerals(text: string): string {
       .replace(ROMAN_NUMERAL, (_, accidental, numeral, suffix) =>
         sayNumeral(accidental, numeral, suffix),
       )
-      .replace(new RegExp(`${DASH}|/`, 'g'), ' ');
+      .replace(new RegExp(DASH, 'g'), ' ')
+      .replace(/\//g, ' of ');
   return text
     .replace(NUMERAL_CHAIN, (chain: string) => sayAll(chain))
     .replace(
@@ -167,7 +169,7 @@ function replaceChordSymbols(text: string): string {
       ) => {
         const startsSentence = /(?:^|[.!?:"“]\s*|\n)$/.test(source.slice(0, index));
         if (startsSentence && source.startsWith('Am I ', index)) return match;
-        const bassWords = bass ? ['over', bass, saySymbols(bassAccidental ?? '')] : [];
+        const bassWords = bass ? ['slash', bass, saySymbols(bassAccidental ?? '')] : [];
         return joinWords(root, saySymbols(symbols), ...bassWords);
       },
     )
