@@ -1,17 +1,15 @@
 import * as z from 'zod';
 
+import { configurationSchema } from '../../../functions/src/configuration';
 import type { ServerContext } from '../../../functions/src/runtime/serverContext';
 import { createChatCompletionsModels } from '../../../functions/src/tutor/model/chatCompletions';
 import type { TutorModels } from '../../../functions/src/tutor/model/types';
 import { standInModel } from './standInModel';
 import { createStandInTranscriber } from './standInTranscriber';
 
-const environmentSchema = z.object({
-  MODEL_BASE_URL: z.url({ protocol: /^https?$/ }),
-  MODEL_API_KEY: z.string().min(1),
-  MODEL_CHAT: z.string().min(1),
-  MODEL_TRANSCRIPTION: z.string().min(1).optional(),
-});
+const environmentSchema = configurationSchema
+  .pick({ MODEL_BASE_URL: true, MODEL_API_KEY: true, MODEL_CHAT: true, MODEL_TRANSCRIPTION: true })
+  .partial({ MODEL_TRANSCRIPTION: true });
 
 /** Creates the real adapters from the environment, or throws an error that names each variable. */
 export function createConfiguredModels(

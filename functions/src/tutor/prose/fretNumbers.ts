@@ -90,7 +90,7 @@ export function isImpliedFret(phrase: NumberPhrase, sentence: string): boolean {
   if (NAMED_STRING_PREFIX.test(prefix)) return !suffix.startsWith(' at a time');
   if (LABEL_PREFIX.test(prefix) || /\bpositions? $/.test(prefix)) return false;
   if (NAMED_STRING_SUFFIX.test(suffix))
-    return phrase.text !== '1' || !/\b(?:th\w+|\w+er|\dth|easy|next|last) $/.test(prefix);
+    return phrase.text !== '1' || !/\b(?:th\w+|\w+er|easy|next|last) $/.test(prefix);
   if (isPronounOrRhythm(phrase, sentence)) return false;
   const isProgression = values.length >= 3 || /\bthe $/.test(prefix);
   if (isProgression && (THEORY_MENTION.test(sentence) || /\ba $/.test(prefix))) return false;

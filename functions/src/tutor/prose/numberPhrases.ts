@@ -13,6 +13,8 @@ const NUMBER_WORD = new RegExp(
   `\\b(twenty[ -])?(${[...CARDINALS, ...ORDINALS].join('|')})\\b`,
   'g',
 );
+/** "The first one" holds one number, not two. */
+const ORDINAL_PRONOUN = new RegExp(`\\b(${ORDINALS.join('|')}) one\\b`, 'g');
 const ROMAN_FRET =
   /(?<=\b(?:[Ff]ret|[Pp]osition|[Cc]apo) )[IVX]{2,}\b|(?<=\b[Ff]ret )[VX]\b|\b[IVX]+(?=(?:th)? (?:fret|position)\b)(?<!\bI)/g;
 
@@ -49,6 +51,7 @@ export function normalizeNumbers(sentence: string): string {
     .replace(ROMAN_FRET, (numeral) => `${Math.abs(ROMAN_NUMERALS.indexOf(numeral))}th`)
     .toLowerCase()
     .replace(/\bstartingfret\b/g, 'starting fret')
+    .replace(ORDINAL_PRONOUN, '$1 item')
     .replace(NUMBER_WORD, convertNumberWord)
     .replace(/\b(frets?|fr|capo)\.? ?(?:#|no\.? ?|numbers? )?(?=\d)/g, '$1 ')
     .replace(/(\d(?:st|nd|rd|th)?)(?=fr(?:ets?)?\b)/g, '$1 ')

@@ -1,7 +1,7 @@
 import type { DiagramSpec } from '../../contracts/diagramSpec';
 import { getProgression } from '../progressions/catalog';
 import { resolveDegrees, resolveProgression } from '../progressions/resolveProgression';
-import { parseNoteName, type SpellingOptions } from '../theory/notes';
+import { getNotePitchClass, parseNoteName, type SpellingOptions } from '../theory/notes';
 import { getVoicing } from '../voicings/library';
 import { resolveCaged, resolvePowerChord, resolveTriad, resolveVoicing } from './chordShapes';
 import { resolveCircle } from './circle';
@@ -11,7 +11,8 @@ import type { ResolvedDiagram, ResolvedDiagramOf } from './types';
 import { resolveNoteMap, resolveScale } from './wholeNeck';
 
 function assertNoteNames({ params }: DiagramSpec): void {
-  const noteNames = 'root' in params ? [params.root] : 'notes' in params ? params.notes : [];
+  const rootNames = 'root' in params && params.root !== undefined ? [params.root] : [];
+  const noteNames = 'notes' in params ? params.notes : rootNames;
   const invalidName = noteNames.find((noteName) => parseNoteName(noteName) !== noteName);
   if (invalidName !== undefined) {
     throw new UnresolvableDiagramError(`expected an ASCII note name, got "${invalidName}"`);
