@@ -49,3 +49,21 @@ function getMedian(values: readonly number[]): number {
   const middleIndex = (sortedValues.length - 1) / 2;
   return (sortedValues[Math.floor(middleIndex)]! + sortedValues[Math.ceil(middleIndex)]!) / 2;
 }
+
+/** Each Italian marking with the tempo at which the next one starts. */
+const TEMPO_MARKINGS = [
+  ['grave', 40],
+  ['largo', 60],
+  ['larghetto', 66],
+  ['adagio', 76],
+  ['andante', 108],
+  ['moderato', 120],
+  ['allegro', 156],
+  ['vivace', 176],
+  ['presto', 200],
+  ['prestissimo', Infinity],
+] as const;
+
+export function getTempoMarking(bpm: number) {
+  return TEMPO_MARKINGS.find(([, endBpm]) => bpm < endBpm)![0];
+}
