@@ -17,7 +17,8 @@ const CAGED_SHAPES_BY_STRING: readonly (readonly [CagedShape, CagedShape])[] = [
   ['A', 'C'],
   ['D', 'E'],
 ];
-const SOURCE_COSTS = { first: 0, standard: 0, other: 4, database: 3 };
+const BEGINNER_MAX_EFFORT = 1.5;
+const ADVANCED_MIN_EFFORT = 4.5;
 
 export function isInversion({ frets, root, slashBass }: SourceVoicing): boolean {
   return getBassPitchClass(frets) !== (slashBass ?? root);
@@ -52,9 +53,10 @@ function getEffort({ frets, fingers }: SourceVoicing): number {
 
 export function getDifficulty(voicing: SourceVoicing): Difficulty {
   const effort = getEffort(voicing);
-  if (effort >= 4.5) return 'advanced';
-  const isNearNut = isOpenPosition(voicing.frets) || Math.max(...voicing.frets) <= 3;
-  return effort <= 1.5 && (isNearNut || voicing.quality === '5') ? 'beginner' : 'intermediate';
+  if (effort >= ADVANCED_MIN_EFFORT) return 'advanced';
+  const isTaughtEarly = voicing.source === 'first' && Math.max(...voicing.frets) <= 3;
+  const isBasicShape = isOpenPosition(voicing.frets) || isTaughtEarly || voicing.quality === '5';
+  return effort <= BEGINNER_MAX_EFFORT && isBasicShape ? 'beginner' : 'intermediate';
 }
 
 export function getCagedShape(voicing: SourceVoicing): CagedShape | null {
@@ -71,19 +73,21 @@ export function getCagedShape(voicing: SourceVoicing): CagedShape | null {
   return soundingFrets[0]! - Math.min(...soundingFrets) >= 2 ? shapes[1] : shapes[0];
 }
 
-/** Lower comes earlier: the listed first shapes, then root position, each by effort and height. */
+/**
+ * Lower comes earlier: the listed first shapes, standard shapes in frets 1-4, easy open chords, the
+ * other standard shapes, then the rest by effort and height, and inversions last.
+ */
 export function getTeachingCost(voicing: SourceVoicing): number {
-  if (voicing.source === 'first') return 0;
   const { frets, source } = voicing;
+  const { firstFret } = getFrettedRange(frets);
+  const effort = getEffort(voicing);
+  const inversionCost = isInversion(voicing) ? 100 : 0;
+  if (source === 'first') return 0;
+  if (source === 'standard') return firstFret;
+  if (isOpenPosition(frets) && effort <= BEGINNER_MAX_EFFORT) {
+    return inversionCost + OPEN_POSITION_LAST_FRET + 0.1 + effort / 2;
+  }
   const hasDistantOpenString = frets.includes(0) && !isOpenPosition(frets);
-  // A standard shape is taught for its position on the neck, whatever its effort.
-  const effort = source === 'standard' ? 2 : getEffort(voicing);
-  return (
-    1 +
-    (isInversion(voicing) ? 100 : 0) +
-    (isOpenPosition(frets) && effort <= 1.5 ? 0 : SOURCE_COSTS[source]) +
-    (hasDistantOpenString ? 2 : 0) +
-    effort +
-    getFrettedRange(frets).firstFret * 0.4
-  );
+  const isUnusual = source === 'other' || hasDistantOpenString;
+  return inversionCost + 13 + (isUnusual ? 2 : 0) + effort + firstFret * 0.4;
 }

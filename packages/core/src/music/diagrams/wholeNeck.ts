@@ -18,9 +18,7 @@ const WHOLE_NECK = { firstFret: 0, lastFret: MAX_FRET };
 /** Plays from the lowest root to the highest root of the position; the whole neck plays position 1. */
 export function resolveScale(root: string, scale: ScaleId, position: number | null): ResolvedScale {
   const intervals = listScaleIntervals(scale);
-  // The blue note is chromatic, so it has no say in the root's spelling: E♭ blues stays E♭.
-  const keyIntervals = scale === 'blues' ? listScaleIntervals('minor_pentatonic') : intervals;
-  const rootName = avoidDoubleAccidentals(root, keyIntervals);
+  const rootName = avoidDoubleAccidentals(root, intervals);
   const tones = intervals.map((interval) => spellTone(rootName, interval));
   const boxes = listScaleBoxes(tones.map(({ pitchClass }) => pitchClass));
   const box = boxes[(position ?? 1) - 1];

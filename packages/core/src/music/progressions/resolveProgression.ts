@@ -25,6 +25,8 @@ export interface ProgressionOptions extends SpellingOptions {
 /** The shapes that an entry's `teachingFocus` describes, where they are not the usual ones. */
 const PREFERRED_VOICING_IDS: Record<string, readonly string[]> = {
   'overpass-heat-shimmer': ['G_3-2-0-0-3-3'],
+  'apricot-streetlamps': ['Fmaj9_x-8-7-9-8-x', 'Em7_x-7-9-7-8-7'],
+  'hot-pavement-strut': ['A13_5-x-5-6-7-x'],
   'uptown-coat-check': [
     'Bb7_6-x-6-7-x-x',
     'Eb7_x-6-5-6-x-x',

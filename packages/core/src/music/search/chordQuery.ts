@@ -51,16 +51,17 @@ const WORD_REPLACEMENTS = new Map(
 );
 
 const TEXT_RULES: readonly (readonly [RegExp, string])[] = [
-  [/[♮\uFE0F"'“”‘’]|[.!?]+$/g, ''],
+  [/\uFE0F|[♮"'“”‘’]|[.!?]+$/g, ''],
   [/[‐-―−]/g, '-'],
   [/(\d)(?:nd|rd|th)\b/g, '$1'],
   // A hyphen joins words in "B-flat", and means minor in "A-7" and "C-maj7".
   [/-(?=[a-z])(?!maj\d|add)/g, ' '],
   [/(?:♯|sharp(?!e))/g, '#'],
   [/\\/g, '/'],
+  [/(?<=\w)chord/g, ' chord'],
 ];
 
-const NOTE = '([a-g])(?:\\s*([#b]))?';
+const NOTE = '([a-g])(?:\\s*([#b♭]))?';
 const BASS_PHRASE = new RegExp(
   `(?:with (?:an? |the )?|/ ?(?:an? )?)${NOTE} ?(?:(?:in|/|as|at) )?(?:the )?(?:bass|bottom)(?: note)?$`,
 );
@@ -80,13 +81,13 @@ function normalizeChordText(text: string): string {
     lowerCaseText,
   )
     .replace(/[a-z]+/g, (word) => WORD_REPLACEMENTS.get(word) ?? word)
-    .replace(/♭|flat/g, 'b')
+    .replace(/flat/g, '♭')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
 function readNoteName([, letter = '', accidental = '']: RegExpExecArray): string {
-  return letter.toUpperCase() + accidental;
+  return letter.toUpperCase() + accidental.replace('♭', 'b');
 }
 
 function parseChordText(text: string): ChordQuery | null {

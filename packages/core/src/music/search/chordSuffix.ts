@@ -4,6 +4,7 @@ import { getIntervalPitchClass } from '../theory/spelling';
 /** Reduces the spellings of one symbol to one token; "M" is major and "m" is minor. */
 const SYMBOL_RULES: readonly (readonly [RegExp, string])[] = [
   [/[\s(),/]/g, ''],
+  [/♭/g, 'b'],
   [/major|maj|ma(?!dd|ug|lt)|j(?=\d)/g, 'M'],
   [/[δ∆△^](?=\d)/g, 'M'],
   [/[δ∆△^]/g, 'M7'],

@@ -39,7 +39,7 @@ export function decodeVoicing(record: ChordRecord, encodedShape: string): Voicin
   const tags: VoicingTag[] = [];
   if (!frets.includes(0)) tags.push('movable');
   else if (isNearNut) tags.push('open');
-  if (barres.length > 0) tags.push('barre');
+  if (barres.some((barre) => barre.toStringIndex - barre.fromStringIndex >= 2)) tags.push('barre');
   if (bass !== (record.slashBass ?? record.root)) tags.push('inversion');
 
   return {

@@ -1,6 +1,7 @@
 import voicingData from '../data/voicings.json';
-import type { ChordQuality } from '../theory/chordQualities';
+import { getChordSemitones, type ChordQuality } from '../theory/chordQualities';
 import type { Chord } from '../theory/chords';
+import { getPitchClass } from '../theory/notes';
 import { decodeVoicing, type ChordRecord } from './encoding';
 import type { Voicing } from './types';
 
@@ -46,16 +47,29 @@ function findNamedVoicings({ root, quality, slashBass }: Chord): readonly Voicin
   return record ? listRecordVoicings(record) : [];
 }
 
-/** Returns a chord's voicings in teaching order. A slash chord ends with matching inversions. */
+function getNoteSetKey({ root, quality, slashBass }: Chord): string {
+  const bassSemitones = getPitchClass((slashBass ?? root) - root);
+  return [...new Set([...getChordSemitones(quality), bassSemitones])]
+    .sort((left, right) => left - right)
+    .join();
+}
+
+/**
+ * Returns a chord's voicings in teaching order. A slash chord ends with the same notes over the
+ * same bass under another name: inversions of Am7 and shapes of Am/G both serve as Am7/G.
+ */
 export function listChordVoicings(chord: Chord): readonly Voicing[] {
-  const voicings = findNamedVoicings(chord);
-  if (chord.slashBass === null) return voicings;
-  const inversions = findNamedVoicings({ ...chord, slashBass: null }).filter(
-    ({ bass, frets }) =>
-      bass === chord.slashBass &&
-      !voicings.some((voicing) => voicing.frets.join() === frets.join()),
-  );
-  return [...voicings, ...inversions];
+  const namedVoicings = findNamedVoicings(chord);
+  if (chord.slashBass === null) return namedVoicings;
+  const noteSetKey = getNoteSetKey(chord);
+  const equivalentVoicings = CHORD_RECORDS.filter(
+    (record) => record.root === chord.root && getNoteSetKey(record) === noteSetKey,
+  )
+    .flatMap(listRecordVoicings)
+    .filter(({ bass }) => bass === chord.slashBass);
+  const voicings = [...namedVoicings, ...equivalentVoicings];
+  const shapes = voicings.map(({ frets }) => frets.join());
+  return voicings.filter((_, index) => shapes.indexOf(shapes[index]!) === index);
 }
 
 export function getVoicing(voicingId: string): Voicing | null {

@@ -8,7 +8,10 @@ export type Difficulty = (typeof DIFFICULTIES)[number];
 export const NECK_REGIONS = ['open', 'low', 'middle', 'high'] as const;
 export type NeckRegion = (typeof NECK_REGIONS)[number];
 
-/** `movable` has no open string; `inversion` has a bass note that its name does not give. */
+/**
+ * `open` has open strings within frets 0-4, and `movable` has none. `barre` has a finger across
+ * three or more strings. `inversion` has a bass note that its name does not give.
+ */
 export type VoicingTag = 'open' | 'barre' | 'movable' | 'inversion';
 
 /** One finger across several strings at one fret. */
