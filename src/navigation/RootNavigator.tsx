@@ -34,6 +34,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** Not `presentation: 'modal'`: iOS would draw that above the fullscreen diagram and the toast. */
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
+/** iOS 26 goes back on a swipe from anywhere, which would take over a sideways drag. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 const SCREEN_BANNER = <MetronomeIndicator />;
 
 function renderWithAccount({ children }: { children: ReactElement }) {
@@ -57,7 +60,7 @@ export function RootNavigator() {
           <Stack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP} />
           <Stack.Screen name="Acknowledgements" component={AcknowledgementsScreen} />
           <Stack.Screen name="Tuner" component={TunerScreen} />
-          <Stack.Screen name="Metronome" component={MetronomeScreen} />
+          <Stack.Screen name="Metronome" component={MetronomeScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Chords" component={ChordsScreen} />
           <Stack.Screen name="ChordDetail" component={ChordDetailScreen} />
           <Stack.Screen name="Scales" component={ScalesScreen} />

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { useStore } from 'zustand';
 
 import { TIME_SIGNATURES, type TimeSignature } from '@/lib/audio/meter';

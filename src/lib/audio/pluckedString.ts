@@ -22,8 +22,8 @@ const PICK_POSITION = 0.13;
 /** Higher notes are fretted, so the same spot is a larger fraction of the vibrating length. */
 const MAX_PICK_POSITION = 0.3;
 const HIGH_E_HZ = 329.63;
-/** The share of the pulse's first edge that its second leaves, which knocks the body directly. */
-const BODY_KNOCK_SHARE = 0.3;
+/** Weakens the pulse's second edge, so that the pick position thins partials without removing any. */
+const REFLECTED_EDGE_GAIN = 0.7;
 
 /** The time in which the low E's fundamental falls by 60 dB. Higher notes die sooner. */
 const LOW_E_DECAY_SECONDS = 7;
@@ -79,7 +79,7 @@ function createExcitation(frequencyHz: number): Float32Array {
   const excitation = new Float32Array(stepResponse.length + pulseWidth);
   excitation.set(stepResponse);
   for (let index = 0; index < stepResponse.length; index++) {
-    excitation[index + pulseWidth]! -= (1 - BODY_KNOCK_SHARE) * stepResponse[index]!;
+    excitation[index + pulseWidth]! -= REFLECTED_EDGE_GAIN * stepResponse[index]!;
   }
   return excitation;
 }

@@ -1,3 +1,5 @@
+import { listSoundingMidis, type ResolvedProgression, SWING_OFF_BEAT } from '@fretside/core';
+
 import { getMeter, type TimeSignature, wrapPosition } from './meter';
 
 export interface ArrangedChord {
@@ -33,9 +35,22 @@ export interface MusicalPosition {
   chordIndex: number;
 }
 
-const SWUNG_OFF_BEAT = 2 / 3;
 /** A position that rounding to samples or milliseconds left just short of a beat is on it. */
 export const BEAT_TOLERANCE = 1e-3;
+
+/** Arranges the displayed voicings of `progression` at its default tempo. */
+export function arrangeProgression(progression: ResolvedProgression): StrumArrangement {
+  return {
+    chords: progression.chords.map(({ frets, beats }) => ({
+      midiNotes: listSoundingMidis(frets),
+      beats,
+    })),
+    pattern: progression.strumPattern,
+    timeSignature: progression.timeSig,
+    bpm: progression.bpm,
+    feel: progression.feel,
+  };
+}
 
 export function getPassBeatCount({ chords }: StrumArrangement): number {
   return chords.reduce((beatCount, chord) => beatCount + chord.beats, 0);
@@ -45,7 +60,7 @@ export function getPassBeatCount({ chords }: StrumArrangement): number {
 export function getSlotBeat({ timeSignature, feel }: StrumArrangement, slotIndex: number): number {
   const { slotsPerBeat } = getMeter(timeSignature);
   const beat = slotIndex / slotsPerBeat;
-  return feel === 'swing' && !Number.isInteger(beat) ? Math.floor(beat) + SWUNG_OFF_BEAT : beat;
+  return feel === 'swing' && !Number.isInteger(beat) ? Math.floor(beat) + SWING_OFF_BEAT : beat;
 }
 
 /** Returns the chord at `passBeat`, which counts beats from the start of the pass. */

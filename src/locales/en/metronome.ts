@@ -11,7 +11,7 @@ export const metronome = {
   compoundTempoCaption: 'Dotted quarters a minute',
   time: 'Time',
   subdivide: 'Subdivide',
-  subdivisions: { 1: 'Off', 2: 'Eighths', 3: 'Triplets', 4: 'Sixteenths' },
+  subdivisions: { off: 'Off', eighths: 'Eighths', triplets: 'Triplets', sixteenths: 'Sixteenths' },
   markings: {
     grave: 'Grave',
     largo: 'Largo',

@@ -43,6 +43,7 @@ export function TempoDial({ bpm, width, onChange }: TempoDialProps) {
     onChange(nextBpm);
   }
 
+  /* oxlint-disable react/refs -- the gesture calls these handlers on touch, not during render */
   const pan = Gesture.Pan()
     .withTestId('tempo-dial')
     .runOnJS(true)
@@ -57,6 +58,7 @@ export function TempoDial({ bpm, width, onChange }: TempoDialProps) {
       selectBpm(exactBpm);
     })
     .onFinalize(() => setDraggedBpm(null));
+  /* oxlint-enable react/refs */
 
   const centerBpm = draggedBpm ?? bpm;
   const centerX = width / 2;

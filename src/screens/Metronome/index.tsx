@@ -26,6 +26,7 @@ import { TempoDial } from './TempoDial';
 import { TempoReadout } from './TempoReadout';
 
 const TIME_SIGNATURE_OPTIONS = TIME_SIGNATURES.map((value) => ({ value, label: value }));
+const SUBDIVISION_NAMES = { 1: 'off', 2: 'eighths', 3: 'triplets', 4: 'sixteenths' } as const;
 
 function StartStopButton() {
   const { t } = useTranslation();
@@ -55,7 +56,7 @@ export function MetronomeScreen() {
   const subdivisionOptions = listSubdivisions(timeSignature).map((value) => ({
     value,
     // Halving the eighth notes of 6/8 gives sixteenths.
-    label: t(`metronome.subdivisions.${isCompound && value === 2 ? 4 : value}`),
+    label: t(`metronome.subdivisions.${SUBDIVISION_NAMES[isCompound && value === 2 ? 4 : value]}`),
   }));
 
   return (

@@ -5,7 +5,7 @@ export type * from './diagrams/types';
 export * from './naming/rankChordNames';
 export * from './progressions/catalog';
 export { resolveProgression } from './progressions/resolveProgression';
-export { getStrumTiming } from './progressions/strumTiming';
+export { getStrumTiming, SWING_OFF_BEAT } from './progressions/strumTiming';
 export * from './progressions/types';
 export * from './search/chordQuery';
 export * from './search/searchVoicings';

@@ -6,7 +6,7 @@ const EIGHTHS_PER_BAR: Record<ProgressionTimeSignature, number> = {
   '4/4': 8,
   '6/8': 6,
 };
-const SWING_OFF_BEAT = 2 / 3;
+export const SWING_OFF_BEAT = 2 / 3;
 
 export function getEighthsPerBar(timeSig: ProgressionTimeSignature): number {
   return EIGHTHS_PER_BAR[timeSig];
