@@ -9,8 +9,12 @@ import type { Scene } from './scene';
 const ACTION_TIMEOUT_MS = 45_000;
 const BUNDLE_TIMEOUT_MS = 300_000;
 
-/** Logged by Chromium for a refused request, and by react-native-modal under React 19. */
-const THIRD_PARTY_ERRORS = [/^Failed to load resource/, /^Accessing element\.ref was removed/];
+/** Logged by Chromium for a refused request, by react-native-modal, and by react-native-web. */
+const THIRD_PARTY_ERRORS = [
+  /^Failed to load resource/,
+  /^Accessing element\.ref was removed/,
+  /^BackHandler is not supported on web/,
+];
 
 function isAppError(message: ConsoleMessage): boolean {
   return (

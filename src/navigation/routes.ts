@@ -25,7 +25,8 @@ export type RootStackParamList = {
   Tuner: undefined;
   Metronome: undefined;
   Chords: undefined;
-  ChordDetail: { voicingId: string };
+  /** `preferFlats` keeps the spelling of the list that the chord was opened from. */
+  ChordDetail: { voicingId: string; preferFlats?: boolean };
   Scales: ToolParams<'scale'>;
   Shapes: ToolParams<'caged' | 'power_chord' | 'triad'>;
   Identifier: undefined;
@@ -33,7 +34,8 @@ export type RootStackParamList = {
   NoteMap: ToolParams<'note_map'>;
   EarTraining: undefined;
   EarRound: undefined;
-  PlayAlong: { progressionId: string };
+  /** `root`, an ASCII note name, transposes the progression. */
+  PlayAlong: { progressionId: string; root?: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

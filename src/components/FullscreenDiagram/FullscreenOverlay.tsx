@@ -1,0 +1,118 @@
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PlayButton } from '@/components/DiagramActions/PlayButton';
+import { DiagramView } from '@/components/DiagramView';
+import { ScrollingNeckView } from '@/components/DiagramView/NeckView';
+import { LabelModeControl } from '@/components/LabelModeControl';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { getDiagramCaption, getDiagramTitle } from '@/locales/diagramText';
+import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
+import { type FullscreenRequest, useFullscreenDiagramStore } from '@/stores/fullscreenDiagramStore';
+import { useAppScope } from '@/stores/scopeContext';
+import { sizes, spacing } from '@/themes/tokens';
+import { useTheme } from '@/themes/useTheme';
+
+const SEGMENT_WIDTH = 72;
+/** A tablet may ignore the orientation lock, and a neck must not fill its portrait height. */
+const MAX_HEIGHT_PER_WIDTH = 0.6;
+
+/** Holds landscape and the back button while mounted, so every way out restores them. */
+function useLandscapeSession(onClose: () => void): void {
+  const { display } = useAppScope().services;
+  const stopDiagram = useDiagramPlaybackStore((state) => state.stopDiagram);
+  useKeepAwake();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    display.lockOrientation('landscape');
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+      stopDiagram();
+      display.lockOrientation('portrait');
+    };
+  }, [display, onClose, stopDiagram]);
+}
+
+export function FullscreenOverlay({ request }: { request: FullscreenRequest }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const closeFullscreen = useFullscreenDiagramStore((state) => state.closeFullscreen);
+  const [labelMode, setLabelMode] = useState(request.labelMode);
+  useLandscapeSession(closeFullscreen);
+
+  const { diagram } = request;
+  const padding = {
+    paddingTop: Math.max(insets.top, spacing.small),
+    paddingBottom: Math.max(insets.bottom, spacing.small),
+    paddingLeft: Math.max(insets.left, spacing.gutter),
+    paddingRight: Math.max(insets.right, spacing.gutter),
+  };
+  const width = window.width - padding.paddingLeft - padding.paddingRight;
+  const height = Math.min(
+    window.height - padding.paddingTop - padding.paddingBottom - sizes.header - spacing.small,
+    width * MAX_HEIGHT_PER_WIDTH,
+  );
+  const labelledLayout =
+    diagram.kind === 'progression' ? diagram.chords[0] : diagram.kind === 'neck' && diagram;
+
+  return (
+    <View
+      testID="fullscreen-diagram"
+      aria-modal
+      onAccessibilityEscape={closeFullscreen}
+      style={[StyleSheet.absoluteFill, padding, { backgroundColor: colors.page }]}
+    >
+      <StatusBar hidden />
+      <View style={styles.header}>
+        <IconButton icon={X} label={t('diagrams.closeFullscreen')} onPress={closeFullscreen} />
+        <Text variant="headline" role="heading" numberOfLines={1} style={styles.title}>
+          {getDiagramTitle(diagram)}
+          <Text color="secondaryText" maxFontSizeMultiplier={1.4} style={styles.caption}>
+            {`   ${getDiagramCaption(diagram)}`}
+          </Text>
+        </Text>
+        {labelledLayout && (
+          <LabelModeControl
+            layout={labelledLayout}
+            value={labelMode}
+            onChange={setLabelMode}
+            segmentWidth={SEGMENT_WIDTH}
+          />
+        )}
+        <PlayButton diagram={diagram} />
+      </View>
+      <View style={styles.body}>
+        {diagram.type === 'scale' || diagram.type === 'note_map' ? (
+          <ScrollingNeckView
+            diagram={diagram}
+            width={width}
+            height={height}
+            labelMode={labelMode}
+          />
+        ) : (
+          <DiagramView diagram={diagram} width={width} height={height} labelMode={labelMode} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  title: { flex: 1 },
+  caption: { letterSpacing: 0, lineHeight: 32 },
+  body: { flex: 1, justifyContent: 'center' },
+});
