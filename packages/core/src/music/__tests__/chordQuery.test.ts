@@ -105,6 +105,10 @@ describe('searchVoicings', () => {
     expect(listFoundNames({ query: 'Bm7/A' })).toContain('Bm/A');
   });
 
+  test('finds a chord under the quality that adds only an optional tone', () => {
+    expect(listFoundNames({ query: 'G7#11' })).toEqual(['G9♯11']);
+  });
+
   test('reports the typed accidental', () => {
     expect(searchVoicings({ query: 'bbm' }).preferFlats).toBe(true);
     expect(searchVoicings({ query: 'a#m' }).preferFlats).toBe(false);

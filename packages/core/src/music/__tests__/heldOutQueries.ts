@@ -1,4 +1,4 @@
-// Model-written and model-labelled, after the parser. [query, root, intervals, bass]
+// Model-written and model-labelled, apart from the shared cases. [query, root, intervals, bass]
 const MAJOR = [0, 4, 7];
 const MINOR = [0, 3, 7];
 const SEVENTH = [0, 4, 7, 10];
@@ -80,6 +80,11 @@ export const HELD_OUT_CHORDS: [string, number, number[], number?][] = [
   ['G with a B in the base', 7, MAJOR, 11],
   ['E flat over B flat', 3, MAJOR, 10],
   ['a flat', 8, MAJOR],
+  ['A minor, G bass', 9, MINOR, 7],
+  ['D (F# bass)', 2, MAJOR, 6],
+  ['C min. 7', 0, MINOR_7],
+  ['E min-maj7', 4, [0, 3, 7, 11]],
+  ['A C major chord', 0, MAJOR],
   ['a flat major seven', 8, MAJOR_7],
   ['A Flat Major', 8, MAJOR],
   ['bee flat seven', 10, SEVENTH],

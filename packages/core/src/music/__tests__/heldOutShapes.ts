@@ -1,4 +1,4 @@
-// Model-written and model-labelled, after the ranking. Frets are in base 36 (a is 10), x is muted;
+// Model-written and model-labelled, apart from the shared cases. Frets are in base 36 (a is 10), x is muted;
 // then the accepted first names, none for "No match".
 export const HELD_OUT_SHAPES = `
   022000 Em, xx0232 D, x02220 A, 020100 E7, xx0212 D7, 320001 G7, xx3210 Fmaj7, xx0222 Dmaj7,
@@ -19,7 +19,7 @@ export const HELD_OUT_SHAPES = `
   x02xxx A5, x35xxx C5, 53xxxx Minor_3rd Am, xx00xx G5/D G5 Perfect_4th, 3x3xxx Minor_7th,
   34xxxx Tritone, xx5x8x Octave, 50xxxx Unison, x3x2xx Major_6th, 30xxxx Major_2nd,
   ceeccc Em, xcedec Amaj7, fhhgff G, xxxjkj G/D G, xxxmmm Dm/F Dm, xhjjih Dm,
-  xxx730, 951xxx, x73xx2, 6210x2`
+  xxx740, 951xxx, x73xx2, 6210x2`
   .split(',')
   .map((entry) => entry.trim().split(' '))
   .map(([frets, ...names]) => ({

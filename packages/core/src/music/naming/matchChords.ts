@@ -1,4 +1,9 @@
-import { CHORD_QUALITIES, getChordRarity, listChordTones } from '../theory/chordQualities';
+import {
+  CHORD_QUALITIES,
+  getChordRarity,
+  listChordTones,
+  listOmittedTones,
+} from '../theory/chordQualities';
 import type { Chord } from '../theory/chords';
 import { getPitchClass } from '../theory/notes';
 
@@ -23,16 +28,8 @@ const MAX_RARITY_OVER_FOREIGN_BASS = 1;
 function matchQualities(pitchClasses: readonly number[], root: number) {
   const semitones = pitchClasses.map((pitchClass) => getPitchClass(pitchClass - root));
   return CHORD_QUALITIES.flatMap((quality) => {
-    const tones = listChordTones(quality);
-    let soundingCount = 0;
-    for (const tone of tones) {
-      if (semitones.includes(tone.semitones)) soundingCount++;
-      else if (!tone.isOptional) return [];
-    }
-    if (soundingCount < semitones.length) return [];
-    const omittedDegrees = tones
-      .filter((tone) => !semitones.includes(tone.semitones))
-      .map(({ degree }) => degree);
+    const omittedDegrees = listOmittedTones(quality, semitones)?.map(({ degree }) => degree);
+    if (!omittedDegrees) return [];
     const isSixthWithoutFifth = (quality === '6' || quality === 'm6') && omittedDegrees.length > 0;
     const omissionCost = isSixthWithoutFifth
       ? SIXTH_WITHOUT_FIFTH_COST

@@ -62,12 +62,14 @@ const TEXT_RULES: readonly (readonly [RegExp, string])[] = [
 ];
 
 const NOTE = '([a-g])(?:\\s*([#b♭]))?';
+/** "with a G in the bass", "over G bass", ", G bass", "(G bass)". */
 const BASS_PHRASE = new RegExp(
-  `(?:with (?:an? |the )?|/ ?(?:an? )?)${NOTE} ?(?:(?:in|/|as|at) )?(?:the )?(?:bass|bottom)(?: note)?$`,
+  `(?:(?:with |/ ?)(?:an? |the )?|[ (])${NOTE} ?(?:(?:in|/|as|at) )?(?:the )?(?:bass|bottom)(?: note)?\\)?$`,
 );
 const SLASH_BASS = new RegExp(`/\\s*${NOTE}$`);
 const ROOT = new RegExp(`^${NOTE}`);
-const ARTICLE = /^(?:an?|An|[Tt]he)\s+/;
+/** A capital "A" is a root before a lower-case "b": "A b" is A flat. */
+const ARTICLE = /^(?:an?|An|A(?! b)|[Tt]he)\s+/;
 
 function normalizeChordText(text: string): string {
   const lowerCaseText = text
@@ -119,11 +121,7 @@ export function parseChordQuery(query: string): ChordQuery | null {
   if (text.length > MAX_CHORD_QUERY_LENGTH) return null;
   // "a B minor" starts with an article, and "a minor" with a root.
   const withoutArticle = ARTICLE.test(text) ? parseChordText(text.replace(ARTICLE, '')) : null;
-  return withoutArticle ?? parseChordText(text) ?? parseAfterCapitalArticle(text);
-}
-
-function parseAfterCapitalArticle(text: string): ChordQuery | null {
-  return text.startsWith('A ') ? parseChordText(text.slice(2)) : null;
+  return withoutArticle ?? parseChordText(text);
 }
 
 /** Parses a quality without a root: "m7", "minor seventh", "half diminished". */

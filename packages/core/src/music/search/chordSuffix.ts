@@ -1,9 +1,9 @@
-import { CHORD_QUALITIES, listChordIntervals, type ChordQuality } from '../theory/chordQualities';
+import { CHORD_QUALITIES, listOmittedTones, type ChordQuality } from '../theory/chordQualities';
 import { getIntervalPitchClass } from '../theory/spelling';
 
 /** Reduces the spellings of one symbol to one token; "M" is major and "m" is minor. */
 const SYMBOL_RULES: readonly (readonly [RegExp, string])[] = [
-  [/[\s(),/]/g, ''],
+  [/[\s(),./]/g, ''],
   [/♭/g, 'b'],
   [/major|maj|ma(?!dd|ug|lt)|j(?=\d)/g, 'M'],
   [/[δ∆△^](?=\d)/g, 'M'],
@@ -14,7 +14,7 @@ const SYMBOL_RULES: readonly (readonly [RegExp, string])[] = [
   [/(?:dominant|dom)(?=\d)/g, ''],
   [/dominant|dom/g, '7'],
   [/omit/g, 'no'],
-  [/minor|miner|min|mi|^-/g, 'm'],
+  [/(?:minor|miner|min|mi)(?:-(?=M))?|^-/g, 'm'],
   [/augmented|\+(?!5|9|11)|^\+(?=9|11)/g, 'aug'],
   [/\+|aug(?=5)/g, '#'],
   [/-(?=\d)|(?<=\d)dim(?=5)/g, 'b'],
@@ -119,14 +119,15 @@ export function parseChordSuffix(suffix: string): number[] | null {
   );
 }
 
-/** Returns the quality with exactly these distinct semitones above the root, or null. */
+/**
+ * Returns the quality with exactly these distinct semitones above the root, or else one that adds
+ * only optional tones, as 9♯11 does to 7♯11.
+ */
 export function findChordQuality(semitones: readonly number[]): ChordQuality | null {
-  const matchingQuality = CHORD_QUALITIES.find((quality) => {
-    const intervals = listChordIntervals(quality);
-    return (
-      intervals.length === semitones.length &&
-      intervals.every((interval) => semitones.includes(getIntervalPitchClass(interval)))
-    );
-  });
-  return matchingQuality ?? null;
+  const exactQuality = CHORD_QUALITIES.find(
+    (quality) => listOmittedTones(quality, semitones)?.length === 0,
+  );
+  return (
+    exactQuality ?? CHORD_QUALITIES.find((quality) => listOmittedTones(quality, semitones)) ?? null
+  );
 }

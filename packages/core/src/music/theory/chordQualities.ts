@@ -123,6 +123,21 @@ export function listChordTones(quality: ChordQuality): readonly ChordTone[] {
   return tones;
 }
 
+/** Returns the optional tones that distinct `semitones` omit, or null if they are another chord. */
+export function listOmittedTones(
+  quality: ChordQuality,
+  semitones: readonly number[],
+): ChordTone[] | null {
+  const tones = listChordTones(quality);
+  const omittedTones: ChordTone[] = [];
+  for (const tone of tones) {
+    if (semitones.includes(tone.semitones)) continue;
+    if (!tone.isOptional) return null;
+    omittedTones.push(tone);
+  }
+  return tones.length - omittedTones.length === semitones.length ? omittedTones : null;
+}
+
 export function listChordIntervals(quality: ChordQuality): string[] {
   return CHORD_QUALITY_TABLE[quality].intervals.split(' ');
 }
