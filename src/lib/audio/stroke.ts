@@ -1,3 +1,5 @@
+import { STRING_COUNT } from '@fretside/core';
+
 import { toSampleCount } from './clip';
 import { LIMITER_KNEE, limitPeak, mixInto } from './limiter';
 import { createLruCache } from './lruCache';
@@ -23,18 +25,17 @@ export interface StrokeEvent {
 
 /** An upstroke is lighter and reaches only the top strings; the others ring on underneath. */
 const UPSTROKE_STRING_COUNT = 4;
-const UPSTROKE_GAIN = 0.72;
-const RINGING_STRING_AGE_SECONDS = 0.35;
+const RINGING_STRING_AGE_SECONDS = 0.1;
 const RINGING_STRING_FADE_IN_SAMPLE_COUNT = toSampleCount(0.012);
 
-/** Each of n notes has the gain SINGLE_NOTE_GAIN / n^exponent, so chords and notes are as loud. */
-const SINGLE_NOTE_GAIN = 0.8;
+/** Each of n notes has the stroke's gain / n^exponent, so that chords and notes are equally loud. */
+const STROKE_GAINS = { down: 0.85, up: 0.64 };
 const NOTE_COUNT_GAIN_EXPONENT = 0.55;
 /** Mixing uses fixed-point gains: without a JIT, integer arithmetic is the faster kind. */
 const GAIN_FRACTION_BITS = 10;
 
 /** The unit of work between two checks of the time slice. */
-const BLOCK_SAMPLE_COUNT = toSampleCount(0.1);
+const BLOCK_SAMPLE_COUNT = toSampleCount(0.05);
 
 // At most 17 MB of notes and 6 MB of strokes. A progression needs up to 30 and 22 of them.
 const stringCache = createLruCache<number, PluckedString>(40);
@@ -44,73 +45,88 @@ interface Voice {
   midiNote: number;
   /** Where the note starts, relative to the stroke. Negative for a string that already rings. */
   startIndex: number;
-  gain: number;
 }
 
 interface StrokeBuffer {
   voices: Voice[];
+  /** With `GAIN_FRACTION_BITS` fractional bits. */
+  gain: number;
   samples: Int16Array;
   renderedCount: number;
 }
 
 function listVoices({ midiNotes, direction, stringIntervalSeconds }: Stroke): Voice[] {
-  const gain = SINGLE_NOTE_GAIN / midiNotes.length ** NOTE_COUNT_GAIN_EXPONENT;
-  const getStartIndex = (order: number) => toSampleCount(order * stringIntervalSeconds);
-  if (direction === 'down') {
-    return midiNotes.map((midiNote, order) => ({
-      midiNote,
-      startIndex: getStartIndex(order),
-      gain,
-    }));
-  }
-  return [...midiNotes]
-    .reverse()
-    .map((midiNote, order) =>
-      order < UPSTROKE_STRING_COUNT
-        ? { midiNote, startIndex: getStartIndex(order), gain: gain * UPSTROKE_GAIN }
-        : { midiNote, startIndex: -toSampleCount(RINGING_STRING_AGE_SECONDS), gain },
-    );
+  const isUpstroke = direction === 'up';
+  return (isUpstroke ? [...midiNotes].reverse() : midiNotes).map((midiNote, order) => ({
+    midiNote,
+    startIndex:
+      isUpstroke && order >= UPSTROKE_STRING_COUNT
+        ? -toSampleCount(RINGING_STRING_AGE_SECONDS)
+        : toSampleCount(order * stringIntervalSeconds),
+  }));
 }
 
 function createStrokeBuffer(stroke: Stroke): StrokeBuffer {
+  const noteCount = stroke.midiNotes.length;
+  if (noteCount > STRING_COUNT) {
+    throw new RangeError(`midiNotes must have at most ${STRING_COUNT} notes, got ${noteCount}`);
+  }
   const voices = listVoices(stroke);
   const lastStartIndex = Math.max(0, ...voices.map((voice) => voice.startIndex));
-  return { voices, samples: new Int16Array(lastStartIndex + NOTE_SAMPLE_COUNT), renderedCount: 0 };
+  const gain = STROKE_GAINS[stroke.direction] / Math.max(1, noteCount) ** NOTE_COUNT_GAIN_EXPONENT;
+  return {
+    voices,
+    gain: Math.round(gain * 2 ** GAIN_FRACTION_BITS),
+    samples: new Int16Array(lastStartIndex + NOTE_SAMPLE_COUNT),
+    renderedCount: 0,
+  };
 }
 
-/** Adds the part of `voice` that falls in `block`, which starts at `blockStartIndex`. */
-function addVoice(block: Int32Array, blockStartIndex: number, voice: Voice): void {
-  const string = stringCache.getOrCreate(voice.midiNote, () => createPluckedString(voice.midiNote));
+/** Returns the samples of `voice` in the block that starts at `blockStartIndex`. */
+function readVoiceBlock(voice: Voice | undefined, blockStartIndex: number): Int16Array {
+  const block = new Int16Array(BLOCK_SAMPLE_COUNT);
+  if (!voice) return block;
   const noteOffset = blockStartIndex - voice.startIndex;
-  const noteEndIndex = noteOffset + block.length;
-  if (noteEndIndex <= 0) return;
-  string.renderTo(noteEndIndex);
+  const noteEndIndex = noteOffset + BLOCK_SAMPLE_COUNT;
+  if (noteEndIndex <= 0) return block;
 
-  const source = string.samples.subarray(Math.max(0, noteOffset), noteEndIndex);
-  const target = block.subarray(Math.max(0, -noteOffset));
-  const gain = Math.round(voice.gain * 2 ** GAIN_FRACTION_BITS);
-  const sampleCount = source.length;
-  const fadeInCount =
-    blockStartIndex === 0 && voice.startIndex < 0 ? RINGING_STRING_FADE_IN_SAMPLE_COUNT : 0;
-  for (let index = 0; index < fadeInCount; index++) {
-    target[index]! += (source[index]! * gain * index) / fadeInCount;
+  const string = stringCache.getOrCreate(voice.midiNote, () => createPluckedString(voice.midiNote));
+  string.renderTo(noteEndIndex);
+  block.set(
+    string.samples.subarray(Math.max(0, noteOffset), noteEndIndex),
+    Math.max(0, -noteOffset),
+  );
+  if (blockStartIndex === 0 && voice.startIndex < 0) {
+    for (let index = 0; index < RINGING_STRING_FADE_IN_SAMPLE_COUNT; index++) {
+      block[index]! *= index / RINGING_STRING_FADE_IN_SAMPLE_COUNT;
+    }
   }
-  for (let index = fadeInCount; index < sampleCount; index++) {
-    target[index]! += source[index]! * gain;
-  }
+  return block;
 }
 
+/** Sums the six strings in one loop, which without a JIT is twice as fast as a loop for each. */
 function renderNextBlock(buffer: StrokeBuffer): void {
-  const startIndex = buffer.renderedCount;
+  const { voices, gain, renderedCount: startIndex } = buffer;
+  const first = readVoiceBlock(voices[0], startIndex);
+  const second = readVoiceBlock(voices[1], startIndex);
+  const third = readVoiceBlock(voices[2], startIndex);
+  const fourth = readVoiceBlock(voices[3], startIndex);
+  const fifth = readVoiceBlock(voices[4], startIndex);
+  const sixth = readVoiceBlock(voices[5], startIndex);
+
   const target = buffer.samples.subarray(startIndex, startIndex + BLOCK_SAMPLE_COUNT);
   const sampleCount = target.length;
-  const block = new Int32Array(sampleCount);
-  for (const voice of buffer.voices) addVoice(block, startIndex, voice);
-
   const knee = LIMITER_KNEE;
   const shift = GAIN_FRACTION_BITS;
   for (let index = 0; index < sampleCount; index++) {
-    const sample = block[index]! >> shift;
+    const sum =
+      first[index]! +
+      second[index]! +
+      third[index]! +
+      fourth[index]! +
+      fifth[index]! +
+      sixth[index]!;
+    const sample = (sum * gain) >> shift;
     target[index] = sample > knee || sample < -knee ? limitPeak(sample) : sample;
   }
   buffer.renderedCount += sampleCount;

@@ -1,5 +1,5 @@
-/** Half a frame at 60 Hz. */
-const TIME_SLICE_MS = 8;
+/** Most of a frame at 60 Hz: Android runs timers once a frame, so a shorter slice would idle. */
+const TIME_SLICE_MS = 12;
 
 let sliceStartMs = 0;
 

@@ -66,6 +66,10 @@ describe('a strum', () => {
     ).toEqual([[62], [62, 65], [62, 65, 71]]);
   });
 
+  test('has at most six notes', async () => {
+    await expect(renderStrum([...G_MAJOR, 71])).rejects.toThrow('at most 6 notes, got 7');
+  });
+
   test('of any notes starts and ends in silence, and is loud without clipping', async () => {
     const chord = fc.array(fc.integer({ min: 38, max: 88 }), { minLength: 1, maxLength: 6 });
     await fc.assert(
