@@ -6,7 +6,7 @@ import { spellChordFromRoot } from '../theory/chords';
 import { getNotePitchClass } from '../theory/notes';
 import { avoidDoubleAccidentals } from '../theory/spelling';
 import { getFrettedRange } from '../voicings/fingering';
-import { listChordVoicings } from '../voicings/library';
+import { listNamedVoicings } from '../voicings/library';
 import type { Voicing } from '../voicings/types';
 
 export interface KeyChordRequest {
@@ -25,7 +25,7 @@ function getHandPosition({ frets }: Voicing): number {
 }
 
 function listCandidates(request: KeyChordRequest): readonly Voicing[] {
-  const voicings = listChordVoicings({ ...request, root: getNotePitchClass(request.rootName) });
+  const voicings = listNamedVoicings({ ...request, root: getNotePitchClass(request.rootName) });
   if (voicings.length === 0) {
     throw new UnresolvableDiagramError(`no voicing for degree "${request.numeral}"`);
   }

@@ -39,7 +39,8 @@ export function filterVoicings(
   ).flatMap(listRecordVoicings);
 }
 
-function findNamedVoicings({ root, quality, slashBass }: Chord): readonly Voicing[] {
+/** Returns the voicings under exactly this name, in teaching order. */
+export function listNamedVoicings({ root, quality, slashBass }: Chord): readonly Voicing[] {
   const record = CHORD_RECORDS.find(
     (candidate) =>
       candidate.root === root && candidate.quality === quality && candidate.slashBass === slashBass,
@@ -59,7 +60,7 @@ function getNoteSetKey({ root, quality, slashBass }: Chord): string {
  * same bass under another name: inversions of Am7 and shapes of Am/G both serve as Am7/G.
  */
 export function listChordVoicings(chord: Chord): readonly Voicing[] {
-  const namedVoicings = findNamedVoicings(chord);
+  const namedVoicings = listNamedVoicings(chord);
   if (chord.slashBass === null) return namedVoicings;
   const noteSetKey = getNoteSetKey(chord);
   const equivalentVoicings = CHORD_RECORDS.filter(
