@@ -1,1 +1,21 @@
-export const conversations = {} as const;
+export const conversations = {
+  title: 'Conversations',
+  loadFailed: 'Couldn’t load your conversations',
+  refreshFailed: 'Couldn’t update this list.',
+  offlineHint: 'Showing what’s on this phone.',
+  nextPageFailed: 'Couldn’t load older conversations.',
+  emptyTitle: 'No conversations yet',
+  emptyMessage: 'Ask the tutor something, and it’s saved here so you can pick it up later.',
+  emptyAction: 'Ask the tutor',
+  swipeHint: 'Swipe left on a conversation to rename or delete it.',
+  yesterday: 'Yesterday',
+  sending: 'Waiting for an answer…',
+  unanswered: 'A question is waiting for you to retry.',
+  rename: 'Rename',
+  renameTitle: 'Rename conversation',
+  titleLabel: 'Title',
+  deleteTitle: 'Delete this conversation?',
+  deleteMessage:
+    '“{{title}}” and its cards will be gone for good. What the tutor knows about you stays.',
+  deleteConfirm: 'Delete conversation',
+} as const;

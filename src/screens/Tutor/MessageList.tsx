@@ -1,0 +1,85 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+
+import { Answer } from './Answer';
+import { getLatestTurnIndex, type MessageRow } from './messageRows';
+import { PendingQuestion } from './PendingQuestion';
+import { QuestionBubble } from './QuestionBubble';
+import { ReportSheet } from './ReportSheet';
+
+interface MessageListProps {
+  conversationId: string;
+  /** Oldest first, and not empty. */
+  rows: MessageRow[];
+  header: ReactElement | null;
+  onStartReached: () => void;
+}
+
+const getRowId = (row: MessageRow) => row.id;
+const getRowKind = (row: MessageRow) => row.kind;
+
+/** Changes with a new question, a failure and an answer, but not with an earlier page. */
+function getLatestRowVersion(rows: MessageRow[]): string {
+  const row = rows.at(-1);
+  return `${row?.id}:${row?.kind === 'pending' && row.turn.error !== null}`;
+}
+
+export function MessageList({ conversationId, rows, header, onStartReached }: MessageListProps) {
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const [initialScrollIndex] = useState(() => getLatestTurnIndex(rows));
+  const shownVersionRef = useRef(getLatestRowVersion(rows));
+  const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
+
+  /** Runs once the list has measured its rows, when their offsets are known. */
+  function scrollToLatestTurn(): void {
+    const version = getLatestRowVersion(rows);
+    if (version === shownVersionRef.current) return;
+    shownVersionRef.current = version;
+    const viewPosition = rows.at(-1)?.kind === 'pending' ? 1 : 0;
+    requestAnimationFrame(() => {
+      void listRef.current?.scrollToIndex({
+        index: getLatestTurnIndex(rows),
+        viewPosition,
+        animated: true,
+      });
+    });
+  }
+
+  const renderRow = useCallback(({ item: row }: { item: MessageRow }) => {
+    switch (row.kind) {
+      case 'pending':
+        return <PendingQuestion turn={row.turn} />;
+      case 'user':
+        return (
+          <QuestionBubble text={row.message.text} isSpoken={row.message.inputMode === 'voice'} />
+        );
+      case 'assistant':
+        // A recycled answer would keep the card position and the playback of the previous one.
+        return <Answer key={row.id} message={row.message} onReport={setReportedMessageId} />;
+    }
+  }, []);
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getRowId}
+        getItemType={getRowKind}
+        renderItem={renderRow}
+        initialScrollIndex={initialScrollIndex}
+        onCommitLayoutEffect={scrollToLatestTurn}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={0.5}
+        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      <ReportSheet
+        conversationId={conversationId}
+        messageId={reportedMessageId}
+        onClose={() => setReportedMessageId(null)}
+      />
+    </>
+  );
+}
