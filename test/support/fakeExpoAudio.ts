@@ -19,6 +19,8 @@ function createDevice() {
     /** The time from `play` or a seek until the position moves. */
     outputLatencyMs: 0,
     isInCall: false,
+    /** Android's rule: without the focus, a call does not pause the players. */
+    hasAudioFocus: false,
     isStorageFull: false,
     loadResult: 'loaded' as 'loaded' | 'error' | 'never',
     isStreamStartRefused: false,
@@ -110,12 +112,17 @@ class FakeAudioPlayer extends FakeSharedObject {
   play(): void {
     if (device.isInCall) return;
     device.session.isActive = true;
+    device.hasAudioFocus = true;
     this.moveTo(this.currentTime, true);
   }
 
   pause(): void {
     this.moveTo(this.currentTime, false);
     if (!this.keepAudioSessionActive) device.session.isActive = false;
+    // A player that is still starting does not count as playing.
+    device.hasAudioFocus &&= listLivePlayers().some(
+      (player) => player.playing && player.anchor.timeMs <= performance.now(),
+    );
   }
 
   /** Without a zero tolerance, the player may land anywhere. */

@@ -146,8 +146,9 @@ export function createTransport(dependencies: TransportDependencies): ManagedTra
     const startBeat = readStartBeat();
     if (startBeat !== null) await trackPlayer.seekToBeat(startBeat);
     if (isCancelled()) return;
-    trackPlayer.player.play();
+    // In this order: on Android, pausing the previous player gives up the audio focus.
     promoteNextPlayer();
+    trackPlayer.player.play();
     if (state.status !== 'playing') setState({ status: 'playing' });
 
     if (program.kind === 'metronome') return;

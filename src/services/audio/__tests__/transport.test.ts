@@ -79,6 +79,14 @@ describe('metronome', () => {
     expect(getTransport().getPosition().beatIndex).toBe(3);
   });
 
+  test('a tempo change keeps the audio focus, so that a call still interrupts', async () => {
+    device.outputLatencyMs = 40;
+    await play(createMetronome());
+    getTransport().update(createMetronome({ bpm: 60 }));
+    await advanceTime(500);
+    expect(device.hasAudioFocus).toBe(true);
+  });
+
   test('after a change of meter, beat 1 is displayed on the accented click', async () => {
     await play(createMetronome({ timeSignature: '7/4' }));
     await advanceTime(2700);
