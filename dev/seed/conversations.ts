@@ -5,7 +5,6 @@ import {
   memoryTextSchema,
   toSpeechText,
   TURN_COSTS,
-  type Conversation,
   type MemoryItem,
   type Message,
 } from '@fretside/core';
@@ -15,7 +14,11 @@ import { toDocumentData } from '../../functions/src/runtime/documents';
 import { HOUR_MS, MINUTE_MS } from '../../functions/src/runtime/durations';
 import { paths } from '../../functions/src/runtime/paths';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
-import { createSnippet, createTitle } from '../../functions/src/tutor/conversationStore';
+import {
+  createSnippet,
+  createTitle,
+  type StoredConversation,
+} from '../../functions/src/tutor/conversationStore';
 import {
   listSampleConversations,
   SAMPLE_MEMORY_FACTS,
@@ -83,7 +86,7 @@ function createMessages(turns: SampleTurn[], endMs: number): Message[] {
   });
 }
 
-function createConversation(messages: Message[]): Conversation {
+function createConversation(messages: Message[]): StoredConversation {
   const [firstMessage, lastMessage] = [messages[0]!, messages.at(-1)!];
   return {
     id: randomUUID(),
@@ -92,6 +95,7 @@ function createConversation(messages: Message[]): Conversation {
     createdAt: firstMessage.createdAt,
     updatedAt: lastMessage.createdAt,
     deletedAt: null,
+    messageCount: messages.length,
   };
 }
 
@@ -108,7 +112,8 @@ export async function seedConversations(
   const facts = isSample ? SAMPLE_MEMORY_FACTS : (seed.memoryItems ?? []);
   const latestMs = getNowMs() - HOUR_MS;
 
-  const writes: { collectionPath: string; record: Conversation | Message | MemoryItem }[] = [];
+  const writes: { collectionPath: string; record: StoredConversation | Message | MemoryItem }[] =
+    [];
   const conversationIds = turnLists.map((turns, index) => {
     const messages = createMessages(turns, latestMs - index * CONVERSATION_INTERVAL_MS);
     const conversation = createConversation(messages);

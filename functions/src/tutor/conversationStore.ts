@@ -26,6 +26,10 @@ const MAX_SNIPPET_LENGTH = 120;
 
 type StoredTurn = Omit<Extract<ChatResponse, { outcome: 'answered' }>, 'outcome' | 'balance'>;
 
+/** `messageCount` is for the server only. It gives the next `sequenceNumber` without a query. */
+const storedConversationSchema = conversationSchema.extend({ messageCount: z.int() });
+export type StoredConversation = z.infer<typeof storedConversationSchema>;
+
 /** What a turn document keeps in order to answer a duplicate request. */
 const storedResultSchema = z.object({ assistantMessageId: z.string(), isMemoryFull: z.boolean() });
 
@@ -42,8 +46,8 @@ function createNotFoundError(conversationId: string): AppError {
 }
 
 /** Returns null for a conversation that has not started, and throws for a deleted one. */
-function parseLiveConversation(snapshot: DocumentSnapshot): Conversation | null {
-  const conversation = parseOptionalDocument(conversationSchema, snapshot);
+function parseLiveConversation(snapshot: DocumentSnapshot): StoredConversation | null {
+  const conversation = parseOptionalDocument(storedConversationSchema, snapshot);
   if (conversation && conversation.deletedAt !== null) throw createNotFoundError(snapshot.id);
   return conversation;
 }
@@ -52,19 +56,17 @@ export async function getLiveConversation(
   { firestore }: ServerContext,
   { uid, conversationId }: TurnRequest,
 ): Promise<Conversation | null> {
-  return parseLiveConversation(await firestore.doc(paths.conversation(uid, conversationId)).get());
-}
-
-function createLatestMessageQuery(context: ServerContext, turn: TurnRequest, count: number) {
-  return context.firestore
-    .collection(paths.messages(turn.uid, turn.conversationId))
-    .orderBy('sequenceNumber', 'desc')
-    .limit(count);
+  const snapshot = await firestore.doc(paths.conversation(uid, conversationId)).get();
+  return conversationSchema.nullable().parse(parseLiveConversation(snapshot));
 }
 
 /** Returns the model's context, oldest first. */
 export async function listContextMessages(context: ServerContext, turn: TurnRequest) {
-  const { docs } = await createLatestMessageQuery(context, turn, CONTEXT_MESSAGE_COUNT).get();
+  const { docs } = await context.firestore
+    .collection(paths.messages(turn.uid, turn.conversationId))
+    .orderBy('sequenceNumber', 'desc')
+    .limit(CONTEXT_MESSAGE_COUNT)
+    .get();
   return docs.map((snapshot) => parseDocument(messageSchema, snapshot)).reverse();
 }
 
@@ -83,14 +85,7 @@ export async function storeTurn(
 ): Promise<{ value: StoredTurn; storedResult: z.infer<typeof storedResultSchema> }> {
   const { uid, conversationId, inputMode, question, answer, memoryVersion } = turn;
   const reference = context.firestore.doc(paths.conversation(uid, conversationId));
-  const [conversationSnapshot, latestMessages] = await Promise.all([
-    transaction.get(reference),
-    transaction.get(createLatestMessageQuery(context, turn, 1)),
-  ]);
-  const existingConversation = parseLiveConversation(conversationSnapshot);
-  const [latestMessage] = latestMessages.docs.map((snapshot) =>
-    parseDocument(messageSchema, snapshot),
-  );
+  const existingConversation = parseLiveConversation(await transaction.get(reference));
   const memory = await saveTutorFacts(context, transaction, {
     uid,
     facts: answer.facts,
@@ -108,7 +103,7 @@ export async function storeTurn(
   };
   const userMessage: Message = {
     id: turn.messageId,
-    sequenceNumber: (latestMessage?.sequenceNumber ?? -1) + 1,
+    sequenceNumber: existingConversation?.messageCount ?? 0,
     role: 'user',
     text: question,
     speechText: '',
@@ -131,7 +126,8 @@ export async function storeTurn(
     createdAt: nowMs,
   };
 
-  transaction.set(reference, toDocumentData(conversation));
+  const messageCount = assistantMessage.sequenceNumber + 1;
+  transaction.set(reference, toDocumentData({ ...conversation, messageCount }));
   const messages = context.firestore.collection(paths.messages(uid, conversationId));
   for (const message of [userMessage, assistantMessage]) {
     transaction.create(messages.doc(message.id), toDocumentData(message));
