@@ -8,6 +8,10 @@ const NOISE_AMPLITUDE = 0.0005;
 /** Each call switches the microphone from the computer's own to generated audio. */
 export interface MicrophoneControls {
   setPermission(isGranted: boolean): void;
+  /** Leaves each permission request unanswered, as while the system's prompt shows. */
+  holdPermissionPrompt(): void;
+  /** A stalled microphone opens but delivers nothing, as after a route change on iOS. */
+  setStalled(isStalled: boolean): void;
   /** Sounds a steady tone, or a quiet room for null. */
   setTone(frequencyHz: number | null): void;
   /** Plays `samples` once, in real time, as soon as the microphone is open. */
@@ -46,6 +50,8 @@ export function createBrowserMicrophone(): {
 } {
   let isGenerated = false;
   let isGranted = false;
+  let isPromptHeld = false;
+  let isStalled = false;
   let toneHz: number | null = null;
   let tonePhase = 0;
   let recording = { samples: [] as ArrayLike<number>, step: 1, position: 0 };
@@ -74,6 +80,7 @@ export function createBrowserMicrophone(): {
   function openGeneratedStream(onChunk: (chunk: PcmChunk) => void): MicrophoneStream {
     const timer = setInterval(
       () => {
+        if (isStalled) return;
         const samples = Float32Array.from({ length: CHUNK_SAMPLE_COUNT }, generateSample);
         onChunk({ samples, sampleRate: SAMPLE_RATE });
       },
@@ -86,6 +93,7 @@ export function createBrowserMicrophone(): {
     microphone: {
       hasPermission: async () => isGranted,
       async requestPermission() {
+        if (isPromptHeld) return new Promise(() => {});
         if (!isGenerated) isGranted = await requestDevicePermission();
         return isGranted;
       },
@@ -97,6 +105,16 @@ export function createBrowserMicrophone(): {
       setPermission(isNowGranted) {
         switchToGeneratedAudio();
         isGranted = isNowGranted;
+        isPromptHeld = false;
+      },
+      holdPermissionPrompt() {
+        switchToGeneratedAudio();
+        isGranted = false;
+        isPromptHeld = true;
+      },
+      setStalled(isNowStalled) {
+        switchToGeneratedAudio();
+        isStalled = isNowStalled;
       },
       setTone(frequencyHz) {
         switchToGeneratedAudio();
