@@ -97,11 +97,13 @@ function wrapPlayer(
   let hasStarted = false;
   let pauseCheckTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function schedulePauseCheck(delayMs: number): void {
+  function schedulePauseCheck(delayMs: number, allowsBuffering = true): void {
     clearTimeout(pauseCheckTimer);
     pauseCheckTimer = setTimeout(() => {
-      if (nativePlayer.isBuffering) schedulePauseCheck(START_TIMEOUT_MS);
-      else if (!nativePlayer.playing) onEvent('interrupted');
+      if (nativePlayer.playing) return;
+      // iOS also reports buffering, without end, for a player that has lost its item.
+      if (allowsBuffering && nativePlayer.isBuffering) schedulePauseCheck(START_TIMEOUT_MS, false);
+      else onEvent('interrupted');
     }, delayMs);
   }
 

@@ -243,6 +243,17 @@ describe.each([createMetronome(), createPlayAlong()])(
       expect(getTransport().getState().status).toBe('paused');
     });
 
+    test('when the player stalls for good', async () => {
+      await play(program);
+      await advanceTime(100);
+      getAudiblePlayer().isBuffering = true;
+      pauseAllPlayers();
+      await advanceTime(1000);
+      expect(getTransport().getState().status).toBe('playing');
+      await advanceTime(1000);
+      expect(getTransport().getState().status).toBe('paused');
+    });
+
     test('after backgrounding', async () => {
       await play(program);
       harness.setForeground(false);
