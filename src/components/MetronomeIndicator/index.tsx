@@ -59,15 +59,20 @@ function RunningMetronome() {
         style={styles.link}
       >
         <BeatBars beatCount={getMeter(timeSignature).beatsPerBar} />
-        <Text
-          variant="label"
-          isTabular
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.summary}
-        >
-          {summary}
-        </Text>
+        <View style={styles.summary}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {t('metronome.title')}
+          </Text>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            isTabular
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {summary}
+          </Text>
+        </View>
       </Touchable>
       <IconButton
         variant="plain"
@@ -104,7 +109,7 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     paddingLeft: spacing.gutter,
   },
-  summary: { flex: 1 },
+  summary: { flex: 1, paddingVertical: spacing.tiny },
   beats: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   beat: { width: 8, height: 14, borderRadius: 3 },
   firstBeat: { height: 20 },

@@ -8,7 +8,7 @@ export const metronome = {
   playbackFailed: 'Couldn’t play the metronome. Free up some space and try again.',
   beats: '{{count}} beats in a bar, the first accented',
   tempoCaption: 'BPM · {{marking}}',
-  compoundTempoCaption: 'Dotted quarters a minute',
+  compoundTempoCaption: 'BPM · dotted quarter notes',
   time: 'Time',
   subdivide: 'Subdivide',
   subdivisions: { off: 'Off', eighths: 'Eighths', triplets: 'Triplets', sixteenths: 'Sixteenths' },

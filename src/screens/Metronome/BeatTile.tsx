@@ -51,12 +51,18 @@ export const BeatTile = memo(function BeatTile({
 
   const soundingColor = accent === 'strong' ? accentColors.root : accentColors.tone;
   const backgroundColor = isSounding ? soundingColor : colors.fill;
-  const labelColor = isSounding ? accentColors.label : colors.secondaryText;
+  const restingLabelColor = accent === 'strong' ? colors.rootText : colors.secondaryText;
+  const labelColor = isSounding ? accentColors.label : restingLabelColor;
 
   return (
     <Animated.View
       testID={isSounding ? 'sounding-beat' : undefined}
-      style={[styles.tile, { height: HEIGHTS[accent], backgroundColor }, pulseStyle]}
+      style={[
+        styles.tile,
+        { height: HEIGHTS[accent], backgroundColor },
+        accent === 'strong' && styles.strongTile,
+        pulseStyle,
+      ]}
     >
       <Text variant="headline" isTabular maxFontSizeMultiplier={1.2} style={{ color: labelColor }}>
         {beatNumber}
@@ -85,10 +91,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.tiny,
-    borderRadius: radii.tile,
+    borderRadius: radii.card,
     borderCurve: 'continuous',
   },
-  dots: { width: '76%', maxWidth: 44, flexDirection: 'row', justifyContent: 'space-evenly' },
+  strongTile: { borderWidth: 2, borderColor: accentColors.root },
+  dots: { width: '86%', maxWidth: 44, flexDirection: 'row', justifyContent: 'space-evenly' },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.round },
   silentDot: { opacity: 0.3 },
 });

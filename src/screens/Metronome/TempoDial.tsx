@@ -97,7 +97,7 @@ export function TempoDial({ bpm, width, onChange }: TempoDialProps) {
               <Stop offset={1} stopColor={colors.string} stopOpacity={0.1} />
             </LinearGradient>
           </Defs>
-          <Path d={tickPath} stroke="url(#dialFade)" strokeWidth={1.75} strokeLinecap="round" />
+          <Path d={tickPath} stroke="url(#dialFade)" strokeWidth={2} strokeLinecap="round" />
           {labelBpms.map((labelBpm) => (
             <SvgText
               key={labelBpm}
