@@ -1,5 +1,6 @@
 import { DEMO_PROJECT_ID, TEST_PROFILE } from './backendProfiles';
 import type { ReceivedMail } from './mailInbox';
+import type { AccountSeed } from './seed/accounts';
 
 const { ports } = TEST_PROFILE;
 
@@ -19,15 +20,14 @@ async function callDevFunction<Result>(name: string, data: object): Promise<Resu
   return ((await response.json()) as { result: Result }).result;
 }
 
-export interface TestAccount {
+interface TestAccount {
   uid: string;
   email: string;
   customToken: string;
+  conversationIds: string[];
 }
 
-export type TestAccountOptions = Record<string, unknown>;
-
-export function createTestAccount(options: TestAccountOptions): Promise<TestAccount> {
+export function createTestAccount(options: AccountSeed): Promise<TestAccount> {
   return callDevFunction('createTestAccount', options);
 }
 

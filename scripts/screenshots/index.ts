@@ -1,12 +1,11 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { chromium } from 'playwright-core';
-
 import { TEST_PROFILE } from '../../dev/backendProfiles';
 import { runWithTestBackend } from '../support/backend';
+import { launchBrowser } from '../support/browser';
 import { EXPO_COMMAND, EXPO_ENVIRONMENT } from '../support/expo';
 import { PROJECT_ROOT, resolveProjectPath } from '../support/paths';
 import { isPortOpen, runScript, stopProcess } from '../support/processes';
@@ -45,17 +44,8 @@ async function startMetro(): Promise<() => Promise<void>> {
   return () => stopProcess(metro);
 }
 
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  );
-}
-
 async function captureScenes(scenes: Scene[]): Promise<number> {
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-gpu', '--autoplay-policy=no-user-gesture-required'],
-  });
+  const browser = await launchBrowser();
   let failureCount = 0;
   for (const scene of scenes) {
     const errors = await runScene(browser, APP_URL, scene);

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import type { TestAccountOptions } from '../../dev/testBackendClient';
+import type { AccountSeed } from '../../dev/seed/accounts';
 
 export interface SceneContext {
   page: Page;
@@ -21,7 +21,7 @@ export interface CaptureOptions {
 export interface Scene {
   name: string;
   /** Signs in to a new account with these options. Without it the user is a visitor. */
-  account?: TestAccountOptions;
+  account?: AccountSeed;
   isLeftHanded?: boolean;
   run(context: SceneContext): Promise<void>;
 }

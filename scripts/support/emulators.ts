@@ -56,6 +56,8 @@ export async function startEmulators(
     env: {
       ...process.env,
       SMTP_URL: `smtp://127.0.0.1:${profile.ports.smtp}`,
+      // Tests always use the stand-in model, even where a developer has configured a paid one.
+      ...(profile.name === 'test' && { MODEL_BASE_URL: '' }),
       TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: 'none',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',

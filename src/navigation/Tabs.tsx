@@ -28,8 +28,12 @@ export function Tabs({ navigation }: RootScreenProps<'Tabs'>) {
   const insets = useSafeAreaInsets();
   const account = useSessionStore((state) => state.account);
 
-  function openPaywallIfNeeded() {
-    if (account && needsPlan(account)) navigation.navigate('Paywall');
+  function openPaywallIfNeeded(event: { preventDefault(): void }) {
+    if (!account || !needsPlan(account)) return;
+    // The default action runs after this listener, and would close the paywall again.
+    event.preventDefault();
+    navigation.navigate('Tabs', { screen: 'Tutor' });
+    navigation.navigate('Paywall');
   }
 
   return (

@@ -30,11 +30,6 @@ interface AccountState {
   setBalance: (balance: CreditBalance) => void;
 }
 
-function isRenewalDue({ entitlement }: PlanStatus): boolean {
-  if (entitlement.status === 'none') return false;
-  return entitlement.status !== 'active' || (entitlement.renewsAt ?? 0) <= Date.now();
-}
-
 export function createAccountStore(account: AccountScope) {
   const { backend } = account.app.services;
   let runningRefresh: Promise<void> | null = null;
@@ -69,15 +64,16 @@ export function createAccountStore(account: AccountScope) {
   async function loadAccount(): Promise<void> {
     store.setState({ loadError: null });
     const updateCountBeforeRead = localUpdateCount;
-    const isCurrent = () => !account.isDisposed && localUpdateCount === updateCountBeforeRead;
+    const isCurrent = () => localUpdateCount === updateCountBeforeRead;
     const applyPreferences = account.getInstance(createPreferencesSync).beginDownload();
 
     const { user, ...planStatus } = await backend.readAccount(account.userId);
-    if (!isCurrent()) return;
+    if (account.isDisposed) return;
     applyPreferences(user);
-    saveProfile({ email: user.email, ...planStatus });
+    if (isCurrent()) saveProfile({ email: user.email, ...planStatus });
 
-    if (!isRenewalDue(planStatus)) return;
+    // The store may have renewed, cancelled or refunded the plan since the server last asked it.
+    if (planStatus.entitlement.status === 'none') return;
     const refreshedPlanStatus = await backend.callFunction('refreshEntitlement', {});
     if (isCurrent()) saveProfile({ email: user.email, ...refreshedPlanStatus });
   }

@@ -6,7 +6,8 @@ import { createAccountStore } from './accountStore';
 import { subscribeToResume } from './connectivityStore';
 import type { AccountScope } from './scope';
 
-type PurchaseStatus = PurchaseResult['status'];
+/** `unconfirmed`: paid, but the server could not record it yet. It is sent again on resuming. */
+export type PurchaseStatus = PurchaseResult['status'] | 'unconfirmed';
 
 /** Takes purchases from the store to the server. Each action rejects with an `AppError`. */
 export function createPurchaseActions(account: AccountScope) {
@@ -17,6 +18,8 @@ export function createPurchaseActions(account: AccountScope) {
 
   async function recordPurchase(purchase: StorePurchase): Promise<void> {
     const { token } = purchase.receipt;
+    // At launch the account may still be loading, and that older read must not hide the grant.
+    if (!accountStore.getState().profile) await accountStore.getState().refreshAccount();
     try {
       const planStatus = await backend.callFunction('redeemPurchase', purchase.receipt);
       accountStore.getState().setPlanStatus(planStatus);
@@ -36,8 +39,22 @@ export function createPurchaseActions(account: AccountScope) {
   }
 
   async function completePurchase(result: PurchaseResult): Promise<PurchaseStatus> {
-    if (result.status === 'purchased') await recordPurchase(result.purchase);
-    return result.status;
+    if (result.status !== 'purchased') return result.status;
+    try {
+      await recordPurchase(result.purchase);
+      return 'purchased';
+    } catch (error) {
+      if (unrecordedPurchases.has(result.purchase.receipt.token)) return 'unconfirmed';
+      throw error;
+    }
+  }
+
+  /** Records an earlier payment for `productId` instead of taking a second one. */
+  async function buyProduct(productId: string, pay: () => Promise<PurchaseResult>) {
+    const purchase = [...unrecordedPurchases.values()].find(
+      ({ receipt }) => receipt.productId === productId,
+    );
+    return completePurchase(purchase ? { status: 'purchased', purchase } : await pay());
   }
 
   account.onDispose(billing.subscribeToUnfinishedPurchases(recordInBackground));
@@ -46,12 +63,13 @@ export function createPurchaseActions(account: AccountScope) {
   );
 
   return {
-    buyPlan: (planId: string) => billing.purchase(planId, account.userId).then(completePurchase),
+    buyPlan: (planId: string) => buyProduct(planId, () => billing.purchase(planId, account.userId)),
 
-    buyTopUp: (packId: string) => billing.buyTopUp(packId, account.userId).then(completePurchase),
+    buyTopUp: (packId: string) =>
+      buyProduct(packId, () => billing.buyTopUp(packId, account.userId)),
 
     /** Resolves to whether the account has a plan afterwards. */
-    async restorePurchases(): Promise<boolean> {
+    restorePurchases: async (): Promise<boolean> => {
       const results = await Promise.allSettled((await billing.restore()).map(recordPurchase));
       await accountStore.getState().refreshAccount();
       const { profile } = accountStore.getState();
@@ -60,11 +78,6 @@ export function createPurchaseActions(account: AccountScope) {
       const failure = results.find((result) => result.status === 'rejected');
       if (failure) throw failure.reason;
       return false;
-    },
-
-    async managePlan(): Promise<void> {
-      await billing.manage();
-      accountStore.getState().setPlanStatus(await backend.callFunction('refreshEntitlement', {}));
     },
   };
 }

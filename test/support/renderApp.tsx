@@ -54,7 +54,7 @@ function createFakeAppLifecycle() {
 function interceptNetwork(connectivity) {
   const network = { requestUrls: [], sendRequest: nodeFetch };
   globalThis.fetch = async (url, options) => {
-    network.requestUrls.push(String(url));
+    network.requestUrls.push(new Request(url).url);
     if (!connectivity.isOnline) throw new TypeError('Network request failed');
     return network.sendRequest(url, options);
   };
