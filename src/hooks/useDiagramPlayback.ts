@@ -1,5 +1,6 @@
 import type { ResolvedDiagram } from '@fretside/core';
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 
 import { getPlaybackKey } from '@/lib/diagrams/diagramAudio';
 import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
@@ -28,4 +29,10 @@ export function useSoundingStep(diagram: ResolvedDiagram): number | null {
   return useDiagramPlaybackStore((state) =>
     state.playbackKey === playbackKey ? state.stepIndex : null,
   );
+}
+
+/** Stops any diagram, or only the one with `playbackKey`, on blur and when the key changes. */
+export function useStopDiagramOnBlur(playbackKey?: string): void {
+  const stopDiagram = useDiagramPlaybackStore((state) => state.stopDiagram);
+  useFocusEffect(useCallback(() => () => stopDiagram(playbackKey), [playbackKey, stopDiagram]));
 }

@@ -1,13 +1,15 @@
-import { type DiagramSpec, tryResolveDiagram } from '@fretside/core';
+import { type DiagramSpec, type SpellingOptions, tryResolveDiagram } from '@fretside/core';
 import { useMemo } from 'react';
 
 import { usePreference } from '@/stores/preferencesStore';
 
-/**
- * Resolves a tutor's spec; null if it names nothing in this version's data. It keeps the spelling of
- * the tutor's text (B♭m, C♯m) unless the user chose flats.
- */
+/** Keeps the conventional names that the tutor writes (B♭m, C♯m), unless the user chose flats. */
+export function useTutorSpelling(): SpellingOptions {
+  return usePreference('preferFlats') ? { preferFlats: true } : {};
+}
+
+/** Resolves a tutor's spec; null if it names nothing in this version's data. */
 export function useResolvedDiagram<Spec extends DiagramSpec>(spec: Spec) {
-  const preferFlats = usePreference('preferFlats') || undefined;
+  const { preferFlats } = useTutorSpelling();
   return useMemo(() => tryResolveDiagram(spec, { preferFlats }), [spec, preferFlats]);
 }

@@ -1,14 +1,12 @@
 import type { MarkerLabelMode, ResolvedDiagram } from '@fretside/core';
-import { useFocusEffect } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useCallback, useEffect, useId } from 'react';
+import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlaybackKey } from '@/hooks/useDiagramPlayback';
+import { usePlaybackKey, useStopDiagramOnBlur } from '@/hooks/useDiagramPlayback';
 import { getDiagramTitle } from '@/locales/diagramText';
-import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
 import { useFullscreenDiagramStore } from '@/stores/fullscreenDiagramStore';
 import { spacing } from '@/themes/tokens';
 
@@ -26,12 +24,9 @@ interface DiagramActionsProps {
 export function DiagramActions({ diagram, labelMode, isLive = false }: DiagramActionsProps) {
   const { t } = useTranslation();
   const ownerId = useId();
-  const playbackKey = usePlaybackKey(diagram);
-  const stopDiagram = useDiagramPlaybackStore((state) => state.stopDiagram);
   const openFullscreen = useFullscreenDiagramStore((state) => state.openFullscreen);
   const updateFullscreen = useFullscreenDiagramStore((state) => state.updateFullscreen);
-
-  useFocusEffect(useCallback(() => () => stopDiagram(playbackKey), [playbackKey, stopDiagram]));
+  useStopDiagramOnBlur(usePlaybackKey(diagram));
 
   useEffect(() => {
     if (isLive) updateFullscreen(ownerId, diagram);

@@ -1,1 +1,23 @@
-export const chords = {} as const;
+export const chords = {
+  search: 'Search chords',
+  searchPlaceholder: 'Am7, F sharp minor, D/F#',
+  clearSearch: 'Clear search',
+  type: 'Type',
+  all: 'All',
+  qualities: { major: 'Major', minor: 'Minor' },
+  shapeCount_one: '{{count, number}} shape',
+  shapeCount_other: '{{count, number}} shapes',
+  notAChordTitle: 'That’s not a chord name',
+  notAChordMessage: 'Start with a note from A to G, like Am7, Bb or D/F#.',
+  noShapeTitle: 'No shape for {{name}} yet',
+  noShapeMessage:
+    'It’s a real chord, but it isn’t in the library. The tutor can suggest a close one.',
+  noShapeQuestion: 'What can I play instead of {{name}}?',
+  detailTitle: 'Chord',
+  missingTitle: 'This shape isn’t in the library',
+  missingMessage: 'Look the chord up by its name instead.',
+  browse: 'Browse chords',
+  otherShapes: 'Ways to play {{name}}',
+  shapeLabel: 'Shape {{number}}: {{caption}}',
+  question: 'Tell me about {{name}}',
+} as const;

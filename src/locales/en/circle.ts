@@ -1,1 +1,6 @@
-export const circle = {} as const;
+export const circle = {
+  signature: 'Key signature',
+  relativeKeys: { major: 'Relative major', minor: 'Relative minor' },
+  chords: 'Chords in this key',
+  question: 'Tell me about the key of {{key}}',
+} as const;

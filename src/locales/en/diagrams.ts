@@ -15,6 +15,7 @@ export const diagrams = {
     Circle: 'Open in Circle',
     PlayAlong: 'Open in Play-along',
   },
+  stringLetters: ['E', 'A', 'D', 'G', 'B', 'e'],
   moreChords: 'more',
   firstChord: 'start',
 

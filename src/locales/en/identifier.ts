@@ -1,1 +1,15 @@
-export const identifier = {} as const;
+export const identifier = {
+  clear: 'Clear the neck',
+  statuses: { too_few_notes: 'Add more notes', no_match: 'No match' },
+  tapHint: 'Tap the frets you’re holding',
+  omitted: '{{notes}} · no {{degrees}}',
+  strings: 'Tap a string to open or mute it',
+  openString: '{{position}}. Tap to open',
+  muteString: '{{position}}. Tap to mute',
+  names: 'Names, best first',
+  readAs: 'Read as {{name}}',
+  examples: 'Or try one',
+  noMatchHint: 'These notes make no common chord. Move or mute one.',
+  chordQuestion: 'Tell me about {{name}}',
+  notesQuestion: 'What can I do with the notes {{notes}}?',
+} as const;

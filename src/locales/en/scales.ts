@@ -1,1 +1,22 @@
-export const scales = {} as const;
+export const scales = {
+  scale: 'Scale',
+  position: 'Position',
+  allPositions: 'All',
+  question: 'How do I use {{title}}?',
+  characters: {
+    major: 'Bright and settled',
+    natural_minor: 'Dark and thoughtful',
+    major_pentatonic: 'Sweet: country and soul',
+    minor_pentatonic: 'The rock and blues staple',
+    blues: 'Pentatonic plus the blue note',
+    ionian: 'The major scale itself',
+    dorian: 'Minor, with a bright sixth',
+    phrygian: 'Minor, with a Spanish edge',
+    lydian: 'Major, with a dreamy fourth',
+    mixolydian: 'Major, with a bluesy seventh',
+    aeolian: 'The natural minor scale itself',
+    locrian: 'Tense, with a flat fifth',
+    harmonic_minor: 'Minor, with a dramatic pull home',
+    melodic_minor: 'Minor below, major on top',
+  },
+} as const;

@@ -1,1 +1,26 @@
-export const tools = {} as const;
+export const tools = {
+  title: 'Tools',
+  askTutor: 'Ask the tutor about this',
+  root: 'Root',
+  tone: '{{note}}, degree {{degree}}',
+  names: {
+    Tuner: 'Tuner',
+    Metronome: 'Metronome',
+    Chords: 'Chords',
+    Scales: 'Scales & modes',
+    Shapes: 'CAGED & power',
+    Identifier: 'What am I playing',
+    EarTraining: 'Ear training',
+    Circle: 'Circle of fifths',
+    NoteMap: 'Note map',
+  },
+  captions: {
+    Chords: 'Find and hear any chord',
+    Scales: 'Any root, whole neck',
+    Shapes: 'Movable shapes',
+    Identifier: 'Name any shape',
+    EarTraining: 'Intervals and chords',
+    Circle: 'Keys and their chords',
+    NoteMap: 'Every place a note lives on the neck',
+  },
+} as const;

@@ -1,9 +1,78 @@
-import { Screen } from '@/components/ui/Screen';
+import { type KeyMode, resolveDiagram } from '@fretside/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function CircleScreen() {
+import { CircleDiagram } from '@/components/CircleDiagram';
+import { DiagramView } from '@/components/DiagramView';
+import { useSoundingKeyChordIndex } from '@/components/DiagramView/CircleView';
+import { ToolScreen } from '@/components/ToolScreen';
+import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
+import { useToolDimensions } from '@/components/ToolScreen/layout';
+import { useDiagramPlayback } from '@/hooks/useDiagramPlayback';
+import { getDiagramTitle } from '@/locales/diagramText';
+import type { RootScreenProps } from '@/navigation/routes';
+import { playHaptic } from '@/services/haptics';
+import { usePreference } from '@/stores/preferencesStore';
+
+import { KeyChords } from './KeyChords';
+import { KeyFacts } from './KeyFacts';
+
+interface Key {
+  root: string;
+  mode: KeyMode;
+}
+
+const DEFAULT_KEY: Key = { root: 'C', mode: 'major' };
+const MAX_CIRCLE_SIZE = 400;
+
+export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
+  const { t } = useTranslation();
+  const { contentWidth, neckHeight } = useToolDimensions();
+  const preferFlats = usePreference('preferFlats');
+  const [key, setKey] = useState(route.params?.spec.params ?? DEFAULT_KEY);
+  const [chordIndex, setChordIndex] = useState(0);
+  const circle = useMemo(
+    () => resolveDiagram({ type: 'circle_of_fifths', params: key }, { preferFlats }),
+    [key, preferFlats],
+  );
+  const chord = circle.chords[chordIndex]!;
+  const sequenceIndex = useSoundingKeyChordIndex(circle);
+  const soundingIndex = useDiagramPlayback(chord).isPlaying ? chordIndex : sequenceIndex;
+
+  function selectKey({ root, mode }: Key): void {
+    playHaptic('selection');
+    setKey({ root, mode });
+    setChordIndex(0);
+  }
+
   return (
-    <Screen header="back" title="Circle">
-      {null}
-    </Screen>
+    <ToolScreen
+      title={t('tools.names.Circle')}
+      question={t('circle.question', { key: getDiagramTitle(circle) })}
+    >
+      <DiagramHeading diagram={circle} />
+      <View style={styles.circle}>
+        <CircleDiagram
+          circle={circle}
+          size={Math.min(contentWidth, MAX_CIRCLE_SIZE)}
+          soundingChordIndex={soundingIndex}
+          onSelectKey={selectKey}
+        />
+      </View>
+      <KeyFacts circle={circle} onSelectRelativeKey={() => selectKey(circle.relativeKey)} />
+      <KeyChords
+        circle={circle}
+        selectedIndex={chordIndex}
+        soundingIndex={soundingIndex}
+        onSelect={setChordIndex}
+      />
+      <DiagramHeading diagram={chord} />
+      <DiagramView diagram={chord} width={contentWidth} height={neckHeight} />
+    </ToolScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center' },
+});

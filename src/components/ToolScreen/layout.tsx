@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/themes/tokens';
+
+const MIN_NECK_HEIGHT = 210;
+const MAX_NECK_HEIGHT = 320;
+const NECK_HEIGHT_FRACTION = 0.3;
+
+export function useToolDimensions() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const pageWidth = width - insets.left - insets.right;
+  return {
+    pageWidth,
+    contentWidth: pageWidth - 2 * spacing.gutter,
+    neckHeight: Math.min(Math.max(height * NECK_HEIGHT_FRACTION, MIN_NECK_HEIGHT), MAX_NECK_HEIGHT),
+  };
+}
+
+/** Extends its children over the page's gutters. */
+export function FullBleed({ children }: { children: ReactNode }) {
+  return <View style={styles.fullBleed}>{children}</View>;
+}
+
+/** Pickers at the start and `trailing` at the end, which wraps where it does not fit. */
+export function ControlRow({ children, trailing }: { children: ReactNode; trailing?: ReactNode }) {
+  return (
+    <View style={styles.controlRow}>
+      <View style={styles.pickers}>{children}</View>
+      {trailing}
+    </View>
+  );
+}
+
+export function CaptionedGroup({ caption, children }: { caption: string; children: ReactNode }) {
+  return (
+    <View style={styles.group}>
+      <Text variant="callout" color="secondaryText" role="heading">
+        {caption}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullBleed: { marginHorizontal: -spacing.gutter },
+  controlRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
+  pickers: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.small },
+  group: { gap: spacing.tiny },
+});
