@@ -6,6 +6,7 @@ const FAR_SHARP_CENTS = 250;
 
 export type TuningStatus = 'flat' | 'inTune' | 'sharp' | 'farSharp';
 
+/** The values have the display's precision, so that a steady note gives equal readings. */
 export interface TunerReading {
   frequencyHz: number;
   /** The nearest note, which need not be the target. */
@@ -22,14 +23,18 @@ export function createReading(midi: number, targetMidi: number): TunerReading {
   const noteMidi = Math.round(midi);
   const targetCents = 100 * (midi - targetMidi);
   return {
-    frequencyHz: convertMidiToFrequency(midi),
+    frequencyHz: roundToTenth(convertMidiToFrequency(midi)),
     noteMidi,
     noteCents: Math.round(100 * (midi - noteMidi)) || 0,
     targetMidi,
-    targetCents,
+    targetCents: roundToTenth(targetCents),
     // The status uses the rounded offset, so that it always agrees with the displayed number.
     status: getTuningStatus(Math.round(targetCents)),
   };
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(10 * value) / 10 || 0;
 }
 
 function getTuningStatus(targetCents: number): TuningStatus {

@@ -55,7 +55,7 @@ export const tuner = {
       duplicate: 'You already have a tuning with this name.',
     },
     strings: 'Strings',
-    stringsHint: 'From the thickest to the thinnest. D2 is the lowest note the tuner hears.',
+    stringsHint: 'Thickest string first. The tuner hears down to D2.',
     raise: 'Raise {{string}}',
     lower: 'Lower {{string}}',
     highTension: 'That’s well above standard. Fit a lighter string, or it may snap.',

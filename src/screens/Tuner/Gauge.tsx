@@ -81,9 +81,9 @@ export function Gauge({ width }: GaugeProps) {
         {['−50', '+50'].map((label, sideIndex) => (
           <SvgText
             key={label}
-            x={sideIndex === 0 ? 22 : VIEW_WIDTH - 22}
-            y={132}
-            textAnchor="middle"
+            x={sideIndex === 0 ? 4 : VIEW_WIDTH - 4}
+            y={140}
+            textAnchor={sideIndex === 0 ? 'start' : 'end'}
             fontFamily={fontFamilies.regular}
             fontSize={13 / Math.min(1, scale)}
             fill={colors.secondaryText}
@@ -106,8 +106,9 @@ function Needle({ scale }: { scale: number }) {
 
   useEffect(
     () =>
-      store.subscribe(({ tuner }) => {
+      store.subscribe(({ tuner }, { tuner: previousTuner }) => {
         const targetCents = tuner.reading?.targetCents ?? 0;
+        if (targetCents === (previousTuner.reading?.targetCents ?? 0)) return;
         cents.set(
           withSpring(Math.max(-MAX_CENTS, Math.min(MAX_CENTS, targetCents)), NEEDLE_SPRING),
         );

@@ -8,6 +8,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -37,7 +38,7 @@ interface ReadoutProps {
 
 /** The only component that renders for each reading. */
 export function Readout({ noteSize }: ReadoutProps) {
-  const reading = useTunerStore((state) => state.tuner.reading);
+  const reading = useTunerStore(useShallow((state) => state.tuner.reading));
   return reading ? (
     <NoteReadout reading={reading} noteSize={noteSize} />
   ) : (

@@ -14,7 +14,7 @@ const REFERENCE = { height: 700, gaugeWidth: 360, noteSize: 112 };
 const MIN_SCALE = 0.56;
 /** How far the note reaches up into the gauge's arc, as a fraction of the gauge's width. */
 const NOTE_OVERLAP = 0.13;
-const MIN_HEADSTOCK_HEIGHT = 176;
+const MIN_HEADSTOCK_HEIGHT = 184;
 const MAX_HEADSTOCK_HEIGHT = 360;
 const TARGET_BAR_HEIGHT = 64;
 /** The instruction and the offset below the note, at the default text size. */
@@ -35,7 +35,8 @@ export function TunerPanel() {
     READOUT_TEXT_HEIGHT +
     TARGET_BAR_HEIGHT;
   const headstockHeight = Math.max(
-    MIN_HEADSTOCK_HEIGHT,
+    // Only the neck may extend under the system's navigation bar.
+    MIN_HEADSTOCK_HEIGHT + insets.bottom,
     Math.min(MAX_HEADSTOCK_HEIGHT, 0.86 * (height - upperHeight)),
   );
 

@@ -27,7 +27,8 @@ interface TuningEditorProps {
   draft: Tuning;
   onChange: (draft: Tuning) => void;
   onSave: (tuning: Tuning) => void;
-  onDelete: () => void;
+  /** Absent for a tuning that was not saved before. */
+  onDelete?: () => void;
   onCancel: () => void;
 }
 
@@ -65,7 +66,7 @@ export function TuningEditor({ draft, onChange, onSave, onDelete, onCancel }: Tu
 
   function handleDelete(): void {
     playHaptic('warning');
-    onDelete();
+    onDelete?.();
   }
 
   // The confirmation replaces the form, because iOS cannot present a sheet above another.
@@ -128,7 +129,7 @@ export function TuningEditor({ draft, onChange, onSave, onDelete, onCancel }: Tu
         />
         <Button label={t('common.save')} onPress={handleSave} style={styles.action} />
       </View>
-      {savedTuning && (
+      {onDelete && (
         <Button
           variant="plain"
           isCompact

@@ -11,6 +11,13 @@ import { useSelectedTuning, useTuningActions } from '@/stores/tuningsStore';
 import { TuningEditor } from './TuningEditor';
 import { TuningList } from './TuningList';
 
+interface EditorState {
+  draft: Tuning;
+  isNew: boolean;
+  /** A saved form stays in place while the sheet slides away. */
+  isSaved?: boolean;
+}
+
 export function TuningPicker() {
   const { t } = useTranslation();
   const { createUuid } = useAppScope().services;
@@ -18,7 +25,12 @@ export function TuningPicker() {
   const { selectTuning, saveTuning, deleteTuning } = useTuningActions();
   const [isOpen, setIsOpen] = useState(false);
   // The draft outlives the sheet, so that dismissing it by accident loses nothing.
-  const [editor, setEditor] = useState<{ draft: Tuning; isNew: boolean } | null>(null);
+  const [editor, setEditor] = useState<EditorState | null>(null);
+
+  function handleOpen(): void {
+    if (editor?.isSaved) setEditor(null);
+    setIsOpen(true);
+  }
 
   function handleSelect({ id }: Tuning): void {
     playHaptic('selection');
@@ -28,7 +40,7 @@ export function TuningPicker() {
 
   function handleSave(tuning: Tuning): void {
     saveTuning(tuning);
-    setEditor(null);
+    setEditor(editor && { ...editor, isSaved: true });
     setIsOpen(false);
   }
 
@@ -41,11 +53,7 @@ export function TuningPicker() {
 
   return (
     <>
-      <PickerButton
-        caption={t('tuner.tuning')}
-        value={selectedTuning.name}
-        onPress={() => setIsOpen(true)}
-      />
+      <PickerButton caption={t('tuner.tuning')} value={selectedTuning.name} onPress={handleOpen} />
       <Sheet
         title={editorTitle ?? t('tuner.tuning')}
         isOpen={isOpen}
@@ -56,7 +64,7 @@ export function TuningPicker() {
             draft={editor.draft}
             onChange={(draft) => setEditor({ ...editor, draft })}
             onSave={handleSave}
-            onDelete={() => handleDelete(editor.draft.id)}
+            onDelete={editor.isNew ? undefined : () => handleDelete(editor.draft.id)}
             onCancel={() => setEditor(null)}
           />
         ) : (

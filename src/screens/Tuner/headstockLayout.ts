@@ -3,6 +3,7 @@ import { STRING_COUNT } from '@fretside/core';
 import { sizes } from '@/themes/tokens';
 
 const MAX_PEG_SIZE = 56;
+const MIN_PEG_GAP = 6;
 const PEGS_PER_SIDE = STRING_COUNT / 2;
 
 export type HeadstockLayout = ReturnType<typeof computeHeadstockLayout>;
@@ -12,9 +13,9 @@ export type HeadstockLayout = ReturnType<typeof computeHeadstockLayout>;
  * offset from the centre line, and a left-handed guitar mirrors it.
  */
 export function computeHeadstockLayout(height: number, isLeftHanded: boolean) {
-  const nutY = 0.84 * height;
-  const rowHeight = 0.265 * nutY + 2;
-  const pegSize = Math.max(sizes.touchTarget, Math.min(MAX_PEG_SIZE, rowHeight - 8));
+  const nutY = 0.86 * height;
+  const rowHeight = Math.max(0.27 * nutY, sizes.touchTarget + MIN_PEG_GAP);
+  const pegSize = Math.min(MAX_PEG_SIZE, rowHeight - MIN_PEG_GAP);
   const halfWidth = Math.min(70, 0.16 * height + 22);
   const nutHalfWidth = 0.58 * halfWidth;
   const pegX = halfWidth + 0.9 * pegSize + 4;
@@ -26,7 +27,7 @@ export function computeHeadstockLayout(height: number, isLeftHanded: boolean) {
     // The outer strings take the pegs nearest the nut.
     const rowIndex = isBassSide ? PEGS_PER_SIDE - 1 - stringIndex : stringIndex - PEGS_PER_SIDE;
     return {
-      y: 0.2 * nutY + rowIndex * Math.max(rowHeight, sizes.touchTarget + 2),
+      y: 0.22 * nutY - 7 + rowIndex * rowHeight,
       pegX: side * pegX,
       postX: side * (0.56 + 0.03 * rowIndex) * halfWidth,
       nutX: direction * (stringIndex - (STRING_COUNT - 1) / 2) * 0.31 * nutHalfWidth,
