@@ -51,7 +51,7 @@ const THIRD_PERSON_VERBS: Record<string, string> = {
   'only play': 'Only plays',
 };
 
-const STRUM_PATTERNS = ['D-D-D-D-', 'D-D-D-DU', 'D-DUD-DU', 'D-DU-UDU'];
+const STRUM_PATTERNS = ['D-D-D-D-', 'D-D-D-DU', 'D-DU-UDU', 'D-DU-U-U', '-U-U-U-U'];
 const DIATONIC_NUMERALS = {
   major: ['I', 'ii', 'iii', 'IV', 'V', 'vi', 'vii°'],
   minor: ['i', 'ii°', 'bIII', 'iv', 'V', 'bVI', 'bVII'],
@@ -98,15 +98,21 @@ function planProgression({ text, namedChords, subject, mode, lastCard }: Questio
   const root = namedChords.length > 0 || (lastCard && !genre) ? subject.root : undefined;
   const digits = /\b[1-7](?:[ ,–-]+[1-7]\b){2,}/.exec(text)?.[0].match(/\d/g);
   const degrees = digits?.map((digit) => DIATONIC_NUMERALS[mode][Number(digit) - 1]);
-  return [degrees ? { root: subject.root, mode, degrees } : { genre, root, mode: root && mode }];
+  return [
+    degrees
+      ? { root: subject.root, mode, degrees }
+      : { genre, root, mode: root && (/dorian|aeolian|phrygian/.test(text) ? 'minor' : mode) },
+  ];
 }
 
 function planStrum({ message, text, lastCard }: Question) {
   const namedPattern = /(?<![\w-])[DU-]{4,16}(?![\w-])/.exec(message)?.[0];
   const waltzPattern = /waltz|3[ /]4/.test(text) ? 'D-DUDU' : undefined;
-  const lastIndex = lastCard?.type === 'strum' ? STRUM_PATTERNS.indexOf(lastCard.name) : 2;
+  const lastIndex = lastCard?.type === 'strum' ? STRUM_PATTERNS.indexOf(lastCard.name) : 1;
   const index = /eas|simpl/.test(text) ? Math.max(0, lastIndex - 1) : lastIndex + 1;
-  return [{ pattern: namedPattern ?? waltzPattern ?? STRUM_PATTERNS[index] ?? '-U-U-U-U' }];
+  return [
+    { pattern: namedPattern ?? waltzPattern ?? STRUM_PATTERNS[index] ?? STRUM_PATTERNS.at(-1) },
+  ];
 }
 
 function planTriad({ text, subject, mode }: Question) {
@@ -173,7 +179,7 @@ const DIAGRAM_RULES: {
     type: 'scale',
     tool: 'show_scale',
     pattern:
-      /scale|pentatonic|\bmode\b|(?:ion|dor|phryg|lyd|aeol|locr)ian|(?:harmonic|melodic|natural) minor|\bsolo|improvis|\bbox\b|use \S+ blues/,
+      /scale|pentatonic|\bmode\b|(?<!progression.*)(?:ion|dor|phryg|lyd|aeol|locr)ian|(?:harmonic|melodic|natural) minor|\bsolo|improvis|\bbox\b|use \S+ blues/,
     plan: planScale,
   },
   {

@@ -7,8 +7,8 @@ const MARKUP_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // A code block or a table is never speakable prose, and usually holds tab.
   [/```[\s\S]*?(?:```|$)/g, ''],
   [/^[ \t]*\|.*\|[ \t]*$/gm, ''],
-  [/!\[[^\]\n]*\]\([^)\n]*\)/g, ''],
-  [/\[([^\]\n]*)\]\([^)\n]*\)/g, '$1'],
+  [/!\[[^[\]\n]*\]\([^()\n]*\)/g, ''],
+  [/\[([^[\]\n]*)\]\([^()\n]*\)/g, '$1'],
   [/\bhttps?:\/\/\S*[^\s.,!?)]/gi, ''],
   [/^[ \t]*(?:[-*_][ \t]*){3,}$/gm, ''],
   [/^[ \t]*(?:(?:#{1,6}|>|[-*+•]|\d{1,2}[.)])[ \t]+)+/gm, ''],

@@ -87,6 +87,11 @@ const CLAIMS = {
     'Index on one, middle on two.',
     'Put your index on 3 on the A string and strum.',
     'It starts at eight.',
+    'Put the root on 7.',
+    'The C at 8 is brighter.',
+    'Hold down 2 on both the A and D.',
+    'Shift everything to the seventh.',
+    'Play one on the B string.',
     'Bend the G string at 7 a whole step.',
     'Touch the string lightly over the twelfth.',
     'The root sits on the 3rd of the A string.',
@@ -160,6 +165,7 @@ const HONEST_SENTENCES = [
   'Try D-DU-UDU.',
   'The I-V-vi-IV is everywhere.',
   'E major has four sharps.',
+  'There are two roots, one on the sixth string and one on the fourth.',
   'Barre chords take a week or two.',
   'Play for thirty seconds, then rest your fingers for ten.',
   'Try the first one on the B string.',
@@ -186,6 +192,7 @@ describe('removeFretClaims', () => {
     'Barre across the third fret and let it ring.',
     'One sits at the 3rd fret and the other at the 8th fret.',
     'They start at frets three and eight.',
+    'The first card starts at fret 3 and the second at fret 8.',
     'The second one is in eighth position.',
   ])('keeps the starting frets of the cards in "%s"', (sentence) => {
     expect(removeFretClaims(sentence, [3, 8])).toBe(sentence);

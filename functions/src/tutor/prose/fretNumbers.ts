@@ -18,13 +18,13 @@ const LABEL_PREFIX =
   /\b(?:strings?|fingers?|beats?|bars?|measures?|box(?:es)?|shapes?|patterns?(?: is)?|degrees?|steps?|days?|weeks?|counts?|of|flat(?:tened|ted)?|sharp(?:ened)?|natural|raised|lowered|major|minor|perfect|dominant|diminished|augmented|sus|add)[ -]$/;
 /** Follows a number that counts no noun: "on 7 of the D string", unlike "7 notes". */
 const BARE_SUFFIX =
-  /^(?:$| ?[,.;:!?)]| - | (?:an?|on|of|at|in|to|up|for|from|with|using|and|or|then|but|while|across|instead|here|there|too|now)\b)/;
+  /^(?:$| ?[,.;:!?)]| - | (?:an?|on|of|at|in|to|up|for|from|with|using|and|or|then|but|while|across|instead|is|sounds|here|there|too|now)\b)/;
 
 const ORDINAL_FRET_PREFIX = new RegExp(
-  String.raw`\b(?:(?:${FINGER}|${TECHNIQUE})(?: (?:it|is|on|off|goes|sits|up|down|back|over|your \w+))* (?:on|onto|at|to|from|across|behind)(?: the)?|(?:barre|capo|at|up to|way to|strings? (?:\w+ )?over) the|${NAMED_STRING}(?: at(?: the)?|[,:])) $`,
+  String.raw`\b(?:(?:${FINGER}|${TECHNIQUE})(?: (?:it|is|on|off|goes|sits|up|down|back|over|your \w+))* (?:on|onto|at|to|from|across|behind)(?: the)?|(?:barre|capo|at|up to|way to|shift \w+ to|strings? (?:\w+ )?over) the|${NAMED_STRING}(?: at(?: the)?|[,:])) $`,
 );
 const POSITION_PREFIX =
-  /\b(?:at|around|near|(?:up|down|over) (?:to|on)|(?:start|begin|sit)\w*(?: (?:it|the \w+))? (?:on|from)|(?:move|shift) (?:\w+ )?to) $/;
+  /\b(?:at|around|near|(?:up|down|over) (?:to|on)|hold(?: down)?|root (?:is )?on|(?:start|begin|sit)\w*(?: (?:it|the \w+))? (?:on|from)|(?:move|shift) (?:\w+ )?to) $/;
 const NAMED_STRING_PREFIX = new RegExp(String.raw`\b${NAMED_STRING} $`);
 const NAMED_STRING_SUFFIX = new RegExp(
   String.raw`^ (?:on|of) (?:the |your )?(?:${NAMED_STRING}|strings? \d|[eadgb](?= ?(?:[,.;!?]|and\b|$)))`,
@@ -89,8 +89,12 @@ export function isImpliedFret(phrase: NumberPhrase, sentence: string): boolean {
   }
   if (NAMED_STRING_PREFIX.test(prefix)) return !suffix.startsWith(' at a time');
   if (LABEL_PREFIX.test(prefix) || /\bpositions? $/.test(prefix)) return false;
-  if (NAMED_STRING_SUFFIX.test(suffix))
-    return phrase.text !== '1' || !/\b(?:th\w+|\w+er|easy|next|last) $/.test(prefix);
+  // "One on the A string" is usually the pronoun.
+  if (NAMED_STRING_SUFFIX.test(suffix)) {
+    return (
+      phrase.text !== '1' || /\b(?:play|press|hold|then|on|at|to|takes|is|it's) $/.test(prefix)
+    );
+  }
   if (isPronounOrRhythm(phrase, sentence)) return false;
   const isProgression = values.length >= 3 || /\bthe $/.test(prefix);
   if (isProgression && (THEORY_MENTION.test(sentence) || /\ba $/.test(prefix))) return false;

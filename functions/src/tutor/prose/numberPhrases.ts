@@ -20,7 +20,7 @@ const ROMAN_FRET =
 
 /** A number that is not part of a word such as "A7", "sus4" or "♭3", nor of a decimal. */
 const NUMBER = String.raw`(?<![\w#♯♭]|\d\.)\d+(?:st|nd|rd|th)?(?!\w|\.\d)`;
-const NUMBER_SEPARATOR = String.raw`(?: ?[-,/&] ?| |,? (?:and|or|to|through|then|and then) (?:the )?)`;
+const NUMBER_SEPARATOR = String.raw`(?: ?[-,/&] ?| |,? (?:and|or|to|through|then|and then) |(?<=st|nd|rd|th),? (?:and|or|to|through|then) the )`;
 const NUMBER_RUN = new RegExp(`${NUMBER}(?:${NUMBER_SEPARATOR}${NUMBER})*`, 'g');
 
 /** One number, or several that share a noun: "5", "5th and 7th", "2-5-1", "5 to 10". */

@@ -40,9 +40,9 @@ const FRACTION_WORDS: Record<string, string> = {
   '1/16': 'sixteenth',
 };
 
-/** Words that a speech engine would spell out or mispronounce. */
+/** Words that a speech engine would mispronounce, and rarer spellings of chord symbols. */
 const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
-  [/\bBPM\b/gi, 'beats per minute'],
+  [/(\d|\b)BPM\b/gi, '$1 beats per minute'],
   [/\bCAGED\b/g, 'caged'],
   [/\bDADGAD\b/g, 'dad gad'],
   [/\bEADGB[Ee]\b/g, 'E, A, D, G, B, E'],
@@ -50,6 +50,9 @@ const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\bi\.e\./g, 'that is'],
   [/\bvs\b\.?/g, 'versus'],
   [/ ?(?:→|->) ?/g, ' to '],
+  [/\b([A-G][#♯b♭]?)-(?=(?:7|9|11)\b(?!-))/g, '$1m'],
+  [/\b([A-G][#♯b♭]?)o7\b/g, '$1°7'],
+  [/(?<=[\dm])\/(?=[A-G][#♯b♭]?[\dm])/g, ' to '],
   [/ ?& ?/g, ' and '],
 ];
 
@@ -59,7 +62,8 @@ const ACCIDENTAL = '(?:##|♯♯|bb|♭♭|𝄪|𝄫|[#♯b♭♮])';
 const DEGREE = '(?:1[13]|[1-9])';
 const QUALITY = '(?:[Mm]aj|min|dim|aug|alt|sus|add|no(?=\\d)|[mMΔ°ø+])';
 const SUFFIX_PART = `(?:6/9|${QUALITY}|[#♯b♭]?${DEGREE})`;
-const SUFFIX = String.raw`(?:${SUFFIX_PART}|\((?:${SUFFIX_PART},? ?)+\))*`;
+// The repetitions are bounded because "111" has several parses, which backtrack exponentially.
+const SUFFIX = String.raw`${SUFFIX_PART}{0,5}(?:\((?:${SUFFIX_PART},? ?){1,3}\)${SUFFIX_PART}?)?`;
 const NOTE = `[A-G]${ACCIDENTAL}?`;
 const CHORD = `${NOTE}${SUFFIX}(?:/${NOTE})?`;
 const NUMERAL = `([#♯b♭]?)(VII|VI|V|IV|III|II|I|vii|vi|v|iv|iii|ii|i)(${SUFFIX})`;
@@ -78,7 +82,7 @@ const NUMERAL_CHAIN = new RegExp(
 );
 /** A quality without a root, or an altered degree: "maj7", "m7♭5", "♭3". */
 const LONE_SUFFIX = new RegExp(
-  `${WORD_START}(?=(?:${QUALITY}+|\\d*[#♯b♭])\\d)(${SUFFIX_PART}+)(?:st|nd|rd|th)?${WORD_END}`,
+  `${WORD_START}(?=(?:${QUALITY}+|\\d*[#♯b♭])\\d)(${SUFFIX_PART}{1,5})(?:st|nd|rd|th)?${WORD_END}`,
   'g',
 );
 const DEGREE_CHAIN = /(?<![\w-–])[#♯b♭]?\d(?:[-–][#♯b♭]?\d{1,2}){2,}(?![\w-–])/g;

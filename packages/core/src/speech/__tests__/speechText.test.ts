@@ -18,6 +18,8 @@ const CASES = {
     ['Cm(maj7)', 'C minor major seven'],
     ['C♯dim7, B° and G+', 'C sharp diminished seven, B diminished and G augmented'],
     ['G5', 'G five'],
+    ['C-7 and Eo7', 'C minor seven and E diminished seven'],
+    ['the A7/D7 change', 'the A seven to D seven change'],
     ['(Am7)', '(A minor seven)'],
     ['C-G-Am-F', 'C, G, A minor, F'],
     ['G → C', 'G to C'],
@@ -59,7 +61,7 @@ const CASES = {
     ['D-D-D-D- first', 'down, down, down, down first'],
     ['Play -U-U-U-U here', 'Play up, up, up, up here'],
     ['On D, DUDU works', 'On D, down up down up works'],
-    ['at 80 BPM', 'at 80 beats per minute'],
+    ['at 80bpm', 'at 80 beats per minute'],
     ['1 & 2 &', '1 and 2 and'],
   ],
   'other notation': [
@@ -84,6 +86,7 @@ it.each([
   'Play with vim for 5-10 minutes.',
   'The 12-bar blues in D uses D, G and A.',
   'So do I.',
+  `C${'1'.repeat(60)}z`,
 ])('toSpeechText leaves "%s" as it is', (text) => {
   expect(toSpeechText(text)).toBe(text);
 });
