@@ -26,3 +26,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The first call of each emulated function starts a process.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+
+// react-native-modal uses InteractionManager, for which React Native logs a deprecation warning.
+const logWarning = globalThis.console.warn;
+globalThis.console.warn = (message, ...args) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    logWarning(message, ...args);
+  }
+};

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 import { createApp } from '@/App';
 import { createFirebaseBackend } from '@/services/backend/firebaseBackend';
@@ -14,6 +15,9 @@ import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeConnectivity } from '../../dev/fakeConnectivity';
 import { createTestAccount } from '../../dev/testBackendClient';
 import { createFakeAudioServices } from './fakeAudioServices';
+
+// Firestore logs each request that a test makes fail.
+setLogLevel('silent');
 
 const nodeFetch = globalThis.fetch;
 let closeRunningApp = null;
@@ -68,6 +72,8 @@ function interceptNetwork(connectivity) {
  */
 export async function renderApp({ account, isOnline = true, billing = createFakeBilling() } = {}) {
   await closeApp();
+  // Real responses and timers update the app between the steps of a test, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   const connectivity = createFakeConnectivity();
   connectivity.setOnline(isOnline);

@@ -29,7 +29,7 @@ export const settings = {
   tutor: {
     title: 'Tutor',
     voiceReplies: 'Voice replies',
-    voiceRepliesHint: 'Answers to spoken questions are read aloud',
+    voiceRepliesHint: 'Hear answers read aloud',
     memory: 'What the tutor knows',
   },
   neck: {

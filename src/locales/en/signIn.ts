@@ -17,7 +17,6 @@ export const signIn = {
   resendIn: 'Send a new code in {{seconds}} s',
   resent: 'We sent a new code.',
   inviteOutcomes: {
-    redeemed: 'Invite accepted.',
     invalid: 'You’re in, but that invite code had just run out.',
     already_used: 'You’re in. This account has already used an invite code.',
   },

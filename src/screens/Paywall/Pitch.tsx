@@ -1,9 +1,12 @@
+import { resolveDiagram } from '@fretside/core';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Brain from 'lucide-react-native/icons/brain';
 import Guitar from 'lucide-react-native/icons/guitar';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { NeckDiagram } from '@/components/NeckDiagram';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -14,18 +17,48 @@ const BENEFITS = [
   { name: 'memory', Icon: Brain },
 ] as const;
 
+const ARTWORK_SPEC = { type: 'scale', params: { root: 'A', scale: 'minor_pentatonic' } } as const;
+const ARTWORK_FRET_RANGE = { firstFret: 3, lastFret: 12 };
+const ARTWORK_HEIGHT = 132;
+/** Below this window height the artwork would push the prices out of view. */
+const MIN_ARTWORK_WINDOW_HEIGHT = 760;
+
+function Artwork({ width }: { width: number }) {
+  const markers = useMemo(
+    () =>
+      resolveDiagram(ARTWORK_SPEC).markers.map((marker) => ({ ...marker, label: marker.noteName })),
+    [],
+  );
+  return (
+    <View style={styles.artwork}>
+      <NeckDiagram
+        width={width}
+        height={ARTWORK_HEIGHT}
+        fretRange={ARTWORK_FRET_RANGE}
+        markers={markers}
+        hasFretNumbers={false}
+      />
+    </View>
+  );
+}
+
 export function Pitch() {
+  const { width, height } = useWindowDimensions();
+  const isTall = height >= MIN_ARTWORK_WINDOW_HEIGHT;
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View style={styles.pitch}>
-      <Text variant="pageTitle" role="heading" style={styles.headline}>
+      {isTall && <Artwork width={width} />}
+      <Text variant="headline" role="heading" style={isTall && styles.largeHeadline}>
         {t('paywall.headline')}
       </Text>
       {BENEFITS.map(({ name, Icon }) => (
         <View key={name} style={styles.benefit}>
           <Icon size={20} color={colors.text} />
-          <Text style={styles.benefitText}>{t(`paywall.benefits.${name}`)}</Text>
+          <Text variant={isTall ? 'body' : 'caption'} style={styles.benefitText}>
+            {t(`paywall.benefits.${name}`)}
+          </Text>
         </View>
       ))}
     </View>
@@ -34,7 +67,8 @@ export function Pitch() {
 
 const styles = StyleSheet.create({
   pitch: { gap: spacing.small },
-  headline: { fontSize: 32, lineHeight: 36, marginBottom: spacing.tiny },
+  artwork: { marginHorizontal: -spacing.gutter, marginBottom: spacing.tiny },
+  largeHeadline: { fontSize: 32, lineHeight: 36, marginBottom: spacing.tiny },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  benefitText: { flex: 1, fontSize: 15 },
+  benefitText: { flex: 1 },
 });

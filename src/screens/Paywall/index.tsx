@@ -97,6 +97,6 @@ export function PaywallScreen() {
 
 const styles = StyleSheet.create({
   restore: { paddingHorizontal: 0 },
-  content: { paddingTop: 0, paddingBottom: spacing.small },
+  content: { paddingTop: spacing.tiny, paddingBottom: spacing.small },
   plans: { gap: spacing.small },
 });

@@ -38,7 +38,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
 
   async function verifyCode(code: string) {
     const { account, inviteOutcome } = await signIn(request.email, code);
-    if (inviteOutcome !== 'none') showToast(t(`signIn.inviteOutcomes.${inviteOutcome}`));
+    if (inviteOutcome === 'invalid' || inviteOutcome === 'already_used') {
+      showToast(t(`signIn.inviteOutcomes.${inviteOutcome}`));
+    }
     navigation.popTo('Tabs', { screen: 'Tutor' });
     if (needsPlan(account)) navigation.navigate('Paywall');
   }

@@ -1,6 +1,10 @@
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/themes/tokens';
@@ -11,10 +15,13 @@ import { Header, type HeaderProps } from './Header';
 /** What every screen shows below its header: the running metronome's stop control. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
+/** The space kept below a focused field, for its hint or its error. */
+const FIELD_FOOTNOTE_HEIGHT = 48;
+
 interface ScreenProps extends HeaderProps {
   /** `scroll` scrolls the children inside the gutter. `fill` gives them the bare remaining space. */
   layout?: 'scroll' | 'fill';
-  /** Keeps the children and the footer above the keyboard. */
+  /** Keeps the focused field and the footer above the keyboard. */
   hasTextInput?: boolean;
   /** Stays below the children, inside the gutter. */
   footer?: ReactNode;
@@ -35,56 +42,75 @@ export function Screen({
 }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [formFooterHeight, setFormFooterHeight] = useState(0);
   // On a tab, the tab bar covers the bottom inset.
   const bottomInset = headerProps.header === 'tab' ? 0 : insets.bottom;
+  const isForm = hasTextInput && layout === 'scroll';
 
-  const body = (
+  const frameStyle = [
+    styles.fill,
+    {
+      backgroundColor: colors.page,
+      paddingTop: insets.top,
+      paddingLeft: insets.left,
+      paddingRight: insets.right,
+    },
+  ];
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled' as const,
+    alwaysBounceVertical: false,
+    contentContainerStyle: [
+      styles.content,
+      { paddingBottom: spacing.gutter + (footer ? 0 : bottomInset) },
+      contentStyle,
+    ],
+  };
+  const footerStyle = [styles.footer, { paddingBottom: bottomInset + spacing.small }];
+
+  const body = isForm ? (
     <>
-      <Header {...headerProps} />
-      {use(ScreenBannerContext)}
+      <KeyboardAwareScrollView
+        bottomOffset={formFooterHeight - bottomInset + FIELD_FOOTNOTE_HEIGHT}
+        {...scrollProps}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={({ nativeEvent }) => setFormFooterHeight(nativeEvent.layout.height)}
+        style={[footerStyle, { backgroundColor: colors.page }]}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
+  ) : (
+    <>
       {layout === 'fill' ? (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.gutter + (footer ? 0 : bottomInset) },
-            contentStyle,
-          ]}
-        >
-          {children}
-        </ScrollView>
+        <ScrollView {...scrollProps}>{children}</ScrollView>
       )}
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.small }]}>
-          {footer}
-        </View>
-      )}
+      {footer && <View style={footerStyle}>{footer}</View>}
     </>
   );
-  const frame = {
-    backgroundColor: colors.page,
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
 
-  return hasTextInput ? (
+  const page = (
+    <>
+      {background}
+      <Header {...headerProps} />
+      {use(ScreenBannerContext)}
+      {body}
+    </>
+  );
+  if (!hasTextInput || isForm) return <View style={frameStyle}>{page}</View>;
+  return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
-      style={[styles.fill, frame]}
+      style={frameStyle}
     >
-      {background}
-      {body}
+      {page}
     </KeyboardAvoidingView>
-  ) : (
-    <View style={[styles.fill, frame]}>
-      {background}
-      {body}
-    </View>
   );
 }
 
