@@ -4,7 +4,7 @@ import { createBrowserMicrophone, type MicrophoneControls } from './browserMicro
 import { createBrowserSoundOutput } from './browserSoundOutput';
 import { createBrowserSpeechOutput, type SpeechControls } from './browserSpeechOutput';
 
-export type BrowserAudioControls = MicrophoneControls & SpeechControls;
+type BrowserAudioControls = MicrophoneControls & SpeechControls;
 
 /** Stand-ins for the phone's audio. `controls` lets a script decide what the app hears. */
 export function createBrowserAudioServices(): AudioServices & { controls: BrowserAudioControls } {

@@ -13,7 +13,7 @@ const CHUNK_SECONDS = 0.1;
 const KEEP_ALIVE_INTERVAL_MS = 500;
 
 /** A player whose time passes only when the test says so. Its `samples` are the decoded WAV. */
-export interface FakePlayer extends SoundPlayer, Pcm {
+interface FakePlayer extends SoundPlayer, Pcm {
   wavBytes: Uint8Array;
   durationSeconds: number;
   isLooping: boolean;
@@ -79,7 +79,6 @@ function createFakePlayer(wavBytes: Uint8Array, { isLooping, onEvent }: PlayerOp
 }
 
 export type FakeAudioServices = ReturnType<typeof createFakeAudioServices>;
-export type FakeAudioControls = FakeAudioServices['controls'];
 
 /** In-memory audio devices. Pass the result as `AudioServices`, and drive it with `controls`. */
 export function createFakeAudioServices() {

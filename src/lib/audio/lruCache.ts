@@ -1,4 +1,4 @@
-export interface LruCache<Key, Value> {
+interface LruCache<Key, Value> {
   getOrCreate(key: Key, createValue: () => Value): Value;
 }
 

@@ -4,7 +4,7 @@ export type TimeSignature = (typeof TIME_SIGNATURES)[number];
 export type Accent = 'strong' | 'medium' | 'weak';
 
 /** A beat is the unit of the time signature's denominator, so a bar of 6/8 has six. */
-export interface Meter {
+interface Meter {
   beatsPerBar: number;
   /** BPM counts pulses: quarter notes, or dotted quarters in 6/8. */
   beatsPerPulse: number;

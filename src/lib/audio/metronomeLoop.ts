@@ -13,7 +13,7 @@ export interface MetronomeSettings {
   subdivision?: Subdivision;
 }
 
-export interface MetronomeLoopOptions extends MetronomeSettings {
+interface MetronomeLoopOptions extends MetronomeSettings {
   sampleRate: number;
   /** Silence before the first click, taken from the end of the loop. Defaults to 0. */
   leadInSeconds?: number;

@@ -12,7 +12,7 @@ import {
 import { assertBpm, METRONOME_TEMPO_RANGE, PLAY_ALONG_TEMPO_RANGE } from './tempo';
 import { yieldWhenSliceExpires } from './timeSlice';
 
-export interface StrumPatternOptions {
+interface StrumPatternOptions {
   /** One bar of clicks before the first chord. */
   hasCountIn?: boolean;
   /** Defaults to 1. */

@@ -2,7 +2,7 @@ import { listSoundingMidis, type ResolvedProgression, SWING_OFF_BEAT } from '@fr
 
 import { getMeter, type TimeSignature, wrapPosition } from './meter';
 
-export interface ArrangedChord {
+interface ArrangedChord {
   /** From the lowest string to the highest. */
   midiNotes: readonly number[];
   /** In the unit of the time signature's denominator. */

@@ -20,7 +20,7 @@ export function assertBpm(bpm: number, { minBpm, maxBpm }: TempoRange): void {
   }
 }
 
-export interface TapTempo {
+interface TapTempo {
   /** Returns the unrounded BPM, or null for the first tap of a series. */
   addTap(timeMs: number): number | null;
 }

@@ -1,4 +1,4 @@
-export interface Completion<Outcome> {
+interface Completion<Outcome> {
   promise: Promise<Outcome>;
   isSettled: () => boolean;
   /** Only the first call has an effect. */

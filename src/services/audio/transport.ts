@@ -27,7 +27,7 @@ interface TransportDependencies {
   getBlockedStatus: () => 'suspended' | 'paused' | null;
 }
 
-export interface ManagedTransport extends Transport {
+interface ManagedTransport extends Transport {
   /** Silences or continues the program after the result of `getBlockedStatus` changed. */
   handleBlockChange(): void;
 }

@@ -10,7 +10,7 @@ export type TransportProgram =
  * - `paused`: by `pause()`, a call, unplugged headphones or backgrounding. `resume()` continues.
  * - `suspended`: silent while the microphone is in use; it continues by itself.
  */
-export type TransportStatus = 'stopped' | 'loading' | 'playing' | 'paused' | 'suspended';
+type TransportStatus = 'stopped' | 'loading' | 'playing' | 'paused' | 'suspended';
 
 export interface TransportState {
   status: TransportStatus;
