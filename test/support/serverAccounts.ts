@@ -54,3 +54,31 @@ export async function expectConsistentLedger(context, uid) {
   expect(balance).toEqual(ledgerSums);
   expect(Math.min(...Object.values(balance))).toBeGreaterThanOrEqual(0);
 }
+
+/** Writes `count` documents that have the same `data`. */
+export async function fillCollection({ firestore }, path, count, data) {
+  const batchSize = 500;
+  for (let startIndex = 0; startIndex < count; startIndex += batchSize) {
+    const batch = firestore.batch();
+    for (let index = startIndex; index < Math.min(count, startIndex + batchSize); index++) {
+      batch.create(firestore.collection(path).doc(), data);
+    }
+    await batch.commit();
+  }
+}
+
+/** The paths of all documents, in any collection, whose path or content holds one of `texts`. */
+export async function findDocuments({ firestore }, texts, parent = firestore): Promise<string[]> {
+  const foundPaths = [];
+  for (const collection of await parent.listCollections()) {
+    for (const reference of await collection.listDocuments()) {
+      const snapshot = await reference.get();
+      const content = reference.path + JSON.stringify(snapshot.data());
+      if (snapshot.exists && texts.some((text) => content.includes(text))) {
+        foundPaths.push(reference.path);
+      }
+      foundPaths.push(...(await findDocuments({ firestore }, texts, reference)));
+    }
+  }
+  return foundPaths;
+}

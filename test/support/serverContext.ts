@@ -38,3 +38,20 @@ export function createTestContext() {
 export function callFunction(callable, data, uid?: string) {
   return callable.run({ data, auth: uid ? { uid } : undefined, rawRequest: { headers: {} } });
 }
+
+/** Resolves to the error code of a failed call, or to "ok". Takes an `HttpsError` or an `AppError`. */
+export function getOutcome(pendingCall: Promise<unknown>): Promise<string> {
+  return pendingCall.then(
+    () => 'ok',
+    (error) => error.details?.code ?? error.code,
+  );
+}
+
+/** Waits for calls that run at the same time, and counts their outcomes. */
+export async function countOutcomes(pendingCalls: Promise<unknown>[]) {
+  const counts = {};
+  for (const outcome of await Promise.all(pendingCalls.map(getOutcome))) {
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
