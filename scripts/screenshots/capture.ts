@@ -44,5 +44,7 @@ export async function createCapturer(page: Page) {
       );
     }
     await emulateDevice(DEVICES.phone, 'light');
+    // react-native-web misses a colour scheme change that arrives during a render.
+    await page.waitForTimeout(SETTLE_MS / 2);
   };
 }

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
-    paddingHorizontal: spacing.card,
+    paddingHorizontal: spacing.medium,
     borderWidth: 1,
     borderRadius: radii.round,
   },

@@ -7,7 +7,7 @@ export const conversations = {
   emptyTitle: 'No conversations yet',
   emptyMessage: 'Ask the tutor something, and it’s saved here so you can pick it up later.',
   emptyAction: 'Ask the tutor',
-  swipeHint: 'Swipe left on a conversation to rename or delete it.',
+  swipeHint: 'Swipe left to rename or delete.',
   yesterday: 'Yesterday',
   sending: 'Waiting for an answer…',
   unanswered: 'A question is waiting for you to retry.',

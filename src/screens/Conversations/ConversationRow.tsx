@@ -9,7 +9,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatRecentTime } from '@/lib/formatRecentTime';
-import { spacing } from '@/themes/tokens';
+import { accentColors, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
 import type { ConversationListRow } from './listRows';
@@ -107,6 +107,7 @@ export function ConversationRow({
         style={[styles.row, { borderBottomColor: colors.border }]}
       >
         <View style={styles.heading}>
+          {isCurrent && <View style={styles.currentMarker} />}
           <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {row.title}
           </Text>
@@ -134,7 +135,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.card,
     borderBottomWidth: 1,
   },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.medium },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.small },
+  currentMarker: { width: 11, height: 11, borderRadius: 3, backgroundColor: accentColors.root },
   title: { flex: 1 },
   actions: { flexDirection: 'row' },
   action: {

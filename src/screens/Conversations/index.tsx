@@ -168,6 +168,6 @@ export function ConversationsScreen({ navigation }: RootScreenProps<'Conversatio
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
-  hint: { paddingHorizontal: spacing.gutter, paddingTop: spacing.small },
+  hint: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.small },
   notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.small },
 });

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useForgetFact } from '@/hooks/useForgetFact';
-import { formatRecentTime } from '@/lib/formatRecentTime';
+
 import { useIsOnline } from '@/stores/connectivityStore';
 
 const SOURCE_ICONS = { tutor: MessageCircle, user: Pencil };
@@ -16,13 +16,12 @@ export function MemoryRow({ item }: { item: MemoryItem }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { forgetFact, isForgetting } = useForgetFact(item.id);
-  const timeText = formatRecentTime(item.createdAt, t('conversations.yesterday'));
 
   return (
     <ListRow
       icon={SOURCE_ICONS[item.source]}
       title={item.text}
-      subtitle={`${t(`memory.sources.${item.source}`)} · ${timeText}`}
+      subtitle={t(`memory.sources.${item.source}`)}
       isLoading={isForgetting}
       trailing={
         <IconButton

@@ -79,5 +79,5 @@ export const Answer = memo(function Answer({ message, onReport }: AnswerProps) {
 });
 
 const styles = StyleSheet.create({
-  prose: { gap: 10, paddingHorizontal: spacing.gutter },
+  prose: { gap: 10, paddingHorizontal: spacing.gutter, paddingTop: spacing.small },
 });

@@ -18,6 +18,7 @@ const COUNTER_START_LENGTH = MAX_MESSAGE_LENGTH * 0.9;
 /** Of the window's height. It leaves room for the keyboard and the header on the smallest phone. */
 const MAX_INPUT_HEIGHT_RATIO = 0.17;
 const INPUT_LINE_HEIGHT = 22;
+const MAX_FONT_SCALE = 1.6;
 
 function LengthCounter({ length }: { length: number }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ function usePreparedQuestion(): void {
 export function Composer() {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const isSending = useChatStore(selectIsSending);
   const draft = useChatStore((state) => state.draft);
@@ -61,6 +62,8 @@ export function Composer() {
   const { sendText } = useTurnActions();
   usePreparedQuestion();
 
+  const singleLineHeight =
+    COMPOSER_BUTTON_SIZE + INPUT_LINE_HEIGHT * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
   const text = draft.trim();
   const isValid = text !== '' && text.length <= MAX_MESSAGE_LENGTH;
 
@@ -85,11 +88,11 @@ export function Composer() {
           returnKeyType="send"
           enablesReturnKeyAutomatically
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
             {
-              maxHeight: windowHeight * MAX_INPUT_HEIGHT_RATIO,
+              maxHeight: draft === '' ? singleLineHeight : windowHeight * MAX_INPUT_HEIGHT_RATIO,
               color: colors.text,
               backgroundColor: colors.fill,
             },

@@ -27,9 +27,7 @@ export function LockedTutor({ isExpired }: { isExpired: boolean }) {
     label: t('chat.preview.seePlans'),
     onPress: () => navigation.navigate('Paywall'),
   };
-  const preview = (
-    <Preview pitch={t(isExpired ? 'chat.preview.expiredPitch' : 'chat.preview.pitch')} />
-  );
+  const preview = <Preview isExpired={isExpired} />;
   const offlineBanner = <OfflineBanner hint={t('chat.offlineHint')} />;
 
   if (conversationId === null) {

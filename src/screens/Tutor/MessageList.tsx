@@ -2,7 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
 import { Answer } from './Answer';
-import { getLatestTurnIndex, type MessageRow } from './messageRows';
+import { EdgeFades } from './EdgeFades';
+import type { MessageRow } from './messageRows';
 import { PendingQuestion } from './PendingQuestion';
 import { QuestionBubble } from './QuestionBubble';
 import { ReportSheet } from './ReportSheet';
@@ -26,11 +27,11 @@ function getLatestRowVersion(rows: MessageRow[]): string {
 
 export function MessageList({ conversationId, rows, header, onStartReached }: MessageListProps) {
   const listRef = useRef<FlashListRef<MessageRow>>(null);
-  const [initialScrollIndex] = useState(() => getLatestTurnIndex(rows));
+  const [initialScrollIndex] = useState(rows.length - 1);
   const shownVersionRef = useRef(getLatestRowVersion(rows));
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
 
-  /** Runs once the list has measured its rows, when their offsets are known. */
+  /** Shows an answer from its start, and a pending question to its end. The rows are measured by now. */
   function scrollToLatestTurn(): void {
     const version = getLatestRowVersion(rows);
     if (version === shownVersionRef.current) return;
@@ -38,7 +39,7 @@ export function MessageList({ conversationId, rows, header, onStartReached }: Me
     const viewPosition = rows.at(-1)?.kind === 'pending' ? 1 : 0;
     requestAnimationFrame(() => {
       void listRef.current?.scrollToIndex({
-        index: getLatestTurnIndex(rows),
+        index: rows.length - 1,
         viewPosition,
         animated: true,
       });
@@ -60,7 +61,7 @@ export function MessageList({ conversationId, rows, header, onStartReached }: Me
   }, []);
 
   return (
-    <>
+    <EdgeFades>
       <FlashList
         ref={listRef}
         data={rows}
@@ -80,6 +81,6 @@ export function MessageList({ conversationId, rows, header, onStartReached }: Me
         messageId={reportedMessageId}
         onClose={() => setReportedMessageId(null)}
       />
-    </>
+    </EdgeFades>
   );
 }

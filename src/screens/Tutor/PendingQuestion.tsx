@@ -72,7 +72,7 @@ export function PendingQuestion({ turn }: { turn: PendingTurn }) {
 const styles = StyleSheet.create({
   failure: {
     gap: spacing.tiny,
-    marginTop: -spacing.small,
+
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.small,
   },

@@ -6,34 +6,42 @@ import { DiagramCard } from '@/components/DiagramCard';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/themes/tokens';
 
+import { EdgeFades } from './EdgeFades';
 import { QuestionBubble } from './QuestionBubble';
 
 const EXAMPLE_SPEC: DiagramSpec = { type: 'chord_voicing', params: { voicingId: 'F_x-x-3-2-1-1' } };
 
-/** Shows what the tutor does to someone who cannot use it yet. It needs no network. */
-export function Preview({ pitch }: { pitch: string }) {
+/** Shows what the tutor does to someone who cannot use it now. It needs no network. */
+export function Preview({ isExpired = false }: { isExpired?: boolean }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Text color="secondaryText" style={styles.inset}>
-        {pitch}
-      </Text>
-      <View style={styles.example}>
-        <QuestionBubble text={t('chat.preview.question')} isSpoken />
-        <View style={[styles.inset, styles.answer]}>
-          <Text>{t('chat.preview.answer')}</Text>
-          <DiagramCard spec={EXAMPLE_SPEC} width={width - 2 * spacing.gutter} />
+    <EdgeFades>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.pitch}>
+          <Text variant="section" role="heading">
+            {t(isExpired ? 'chat.preview.expiredHeadline' : 'chat.preview.headline')}
+          </Text>
+          <Text variant="callout" color="secondaryText">
+            {t(isExpired ? 'chat.preview.expiredPitch' : 'chat.preview.pitch')}
+          </Text>
         </View>
-      </View>
-    </ScrollView>
+        <View style={styles.example}>
+          <QuestionBubble text={t('chat.preview.question')} isSpoken />
+          <View style={styles.answer}>
+            <Text>{t('chat.preview.answer')}</Text>
+            <DiagramCard spec={EXAMPLE_SPEC} width={width - 2 * spacing.gutter} />
+          </View>
+        </View>
+      </ScrollView>
+    </EdgeFades>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: spacing.small },
-  inset: { paddingHorizontal: spacing.gutter },
-  example: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.small },
-  answer: { gap: spacing.medium },
+  content: { flexGrow: 1, paddingVertical: spacing.small },
+  pitch: { gap: 2, paddingHorizontal: spacing.gutter },
+  example: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.tiny },
+  answer: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.small },
 });

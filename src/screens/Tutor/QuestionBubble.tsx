@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     gap: 6,
     marginHorizontal: spacing.gutter,
     marginTop: spacing.small,
-    marginBottom: spacing.card,
+    marginBottom: 6,
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
     borderRadius: radii.tile,

@@ -13,6 +13,7 @@ import { useIsOnline } from '@/stores/connectivityStore';
 import { accentColors, radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
+import { EdgeFades } from './EdgeFades';
 import { useTurnActions } from './useTurnActions';
 
 const STARTERS = [
@@ -30,41 +31,43 @@ export function Starters() {
   const { sendText } = useTurnActions();
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    >
-      <View style={styles.heading}>
-        <Text variant="headline" role="heading">
-          {t('chat.starters.headline')}
+    <EdgeFades>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          <Text variant="headline" role="heading">
+            {t('chat.starters.headline')}
+          </Text>
+          <Text color="secondaryText">{t('chat.starters.hint')}</Text>
+        </View>
+        {STARTERS.map(({ id, icon: Icon, fill }) => (
+          <Touchable
+            key={id}
+            label={t(`chat.starters.${id}`)}
+            disabled={!isOnline}
+            onPress={() => sendText(t(`chat.starters.${id}`))}
+            style={[styles.starter, { backgroundColor: colors.card, borderColor: colors.border }]}
+          >
+            <View style={[styles.badge, { backgroundColor: fill }]}>
+              <Icon size={22} color={accentColors.label} />
+            </View>
+            <View style={styles.texts}>
+              <Text variant="caption" color="secondaryText">
+                {t(`chat.starters.topics.${id}`)}
+              </Text>
+              <Text variant="bodyStrong">{t(`chat.starters.${id}`)}</Text>
+            </View>
+            <ArrowUpRight size={18} color={colors.secondaryText} />
+          </Touchable>
+        ))}
+        <Text variant="caption" color="secondaryText" isCentered style={styles.costs}>
+          {t('chat.starters.costs', TURN_COSTS)}
         </Text>
-        <Text color="secondaryText">{t('chat.starters.hint')}</Text>
-      </View>
-      {STARTERS.map(({ id, icon: Icon, fill }) => (
-        <Touchable
-          key={id}
-          label={t(`chat.starters.${id}`)}
-          disabled={!isOnline}
-          onPress={() => sendText(t(`chat.starters.${id}`))}
-          style={[styles.starter, { backgroundColor: colors.card, borderColor: colors.border }]}
-        >
-          <View style={[styles.badge, { backgroundColor: fill }]}>
-            <Icon size={22} color={accentColors.label} />
-          </View>
-          <View style={styles.texts}>
-            <Text variant="caption" color="secondaryText">
-              {t(`chat.starters.topics.${id}`)}
-            </Text>
-            <Text variant="bodyStrong">{t(`chat.starters.${id}`)}</Text>
-          </View>
-          <ArrowUpRight size={18} color={colors.secondaryText} />
-        </Touchable>
-      ))}
-      <Text variant="caption" color="secondaryText" isCentered style={styles.costs}>
-        {t('chat.starters.costs', TURN_COSTS)}
-      </Text>
-    </ScrollView>
+      </ScrollView>
+    </EdgeFades>
   );
 }
 

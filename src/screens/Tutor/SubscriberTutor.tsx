@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useIsOnline } from '@/stores/connectivityStore';
+import { useAppScope } from '@/stores/scopeContext';
+import { useToastStore } from '@/stores/toastStore';
 import { useChatStore } from '@/stores/tutor/chatStore';
 import { spacing } from '@/themes/tokens';
 
@@ -20,13 +21,14 @@ import { Starters } from './Starters';
 
 function GraceNotice() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openSettings = () => navigation.navigate('Tabs', { screen: 'Settings' });
+  const { billing } = useAppScope().services;
+  const showToast = useToastStore((state) => state.showToast);
+  const openStore = () => void billing.manage().catch(() => showToast(t('common.linkFailed')));
   return (
     <Notice
       tone="warning"
       text={t('chat.graceNotice')}
-      action={{ label: t('chat.managePlan'), onPress: openSettings }}
+      action={{ label: t('chat.managePlan'), onPress: openStore }}
       style={styles.notice}
     />
   );

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 5,
     paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.small,
     paddingBottom: spacing.gutter,
   },
   dot: {

@@ -22,7 +22,7 @@ export function VisitorTutor() {
         </>
       }
     >
-      <Preview pitch={t('chat.preview.pitch')} />
+      <Preview />
     </Screen>
   );
 }

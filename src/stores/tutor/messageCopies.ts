@@ -6,7 +6,7 @@ import type { AccountScope } from '../scope';
 
 /** At 3 bytes a character these allow 3 MB in all, which is half of Android's limit. */
 export const MAX_COPIED_CONVERSATION_COUNT = 20;
-export const MAX_COPY_JSON_LENGTH = 50_000;
+const MAX_COPY_JSON_LENGTH = 50_000;
 
 const KEY_PREFIX = 'messages:';
 const messagesSchema = z.array(messageSchema);

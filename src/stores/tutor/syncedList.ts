@@ -21,7 +21,7 @@ export interface SyncedListState<Item> {
   loadError: unknown;
   /** Why the last `loadNextPage` failed, or null. */
   nextPageError: unknown;
-  /** Reads the first page. Never rejects. Concurrent calls share one request. */
+  /** Reads the first page, then retries a failed next page. Never rejects. Calls share one request. */
   refresh: () => Promise<void>;
   /** Never rejects. Concurrent calls share one request. */
   loadNextPage: () => Promise<void>;
@@ -91,21 +91,23 @@ export function createSyncedList<Item extends { id: string }>(
   }
 
   async function loadFirstPage(): Promise<void> {
-    store.setState({ loadError: null, nextPageError: null });
+    store.setState({ loadError: null });
     await copyLoad;
     await trackRead(source.readPage(), (page, repeatUpdates) => {
       pageLength = page.length;
       saveItems(repeatUpdates(source.mergeFirstPage?.(store.getState().items ?? [], page) ?? page));
     });
+    const { nextPageError, loadNextPage } = store.getState();
+    if (nextPageError !== null) void loadNextPage();
   }
 
   async function appendNextPage(): Promise<void> {
     const getCursor = () => store.getState().items?.at(-1);
     let isCursorStale = true;
+    store.setState({ nextPageError: null });
     // A refresh or an update can change the end of the list while its next page is being read.
     while (isCursorStale && store.getState().hasNextPage) {
       const cursor = getCursor();
-      store.setState({ nextPageError: null });
       await trackRead(source.readPage(cursor), (page, repeatUpdates) => {
         isCursorStale = getCursor()?.id !== cursor?.id;
         if (isCursorStale) return;

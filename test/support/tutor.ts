@@ -1,0 +1,55 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { enterText, pressControl } from './interactions';
+
+export const COMPOSER_LABEL = 'Your question';
+
+export async function askQuestion(text) {
+  await enterText(COMPOSER_LABEL, text);
+  await pressControl('Send');
+}
+
+export function waitForBalance(creditCount) {
+  return screen.findByLabelText(new RegExp(`^${creditCount} credits?\\. Top up$`));
+}
+
+export async function openConversation(title) {
+  await pressControl('Past conversations');
+  await pressControl(title);
+}
+
+export function countChatRequests(app) {
+  return app.network.requestUrls.filter((url) => url.endsWith('/chat')).length;
+}
+
+/**
+ * Routes the next request that `isMatch` accepts through `handleRequest`, which gets a function
+ * that sends it.
+ */
+export function interceptNextRequest({ network }, isMatch, handleRequest) {
+  const { sendRequest } = network;
+  network.sendRequest = (url, options) => {
+    if (!isMatch(String(url))) return sendRequest(url, options);
+    network.sendRequest = sendRequest;
+    return handleRequest(() => sendRequest(url, options));
+  };
+}
+
+export const rejectRequest = () => Promise.reject(new TypeError('Network request failed'));
+
+// The app keeps rendering while these wait for the backend, so they run inside `act`.
+
+export function listStoredConversations({ backend, account }) {
+  return act(() => backend.listConversations(account.uid));
+}
+
+/** Returns the first page of every conversation, newest first. */
+export async function listStoredMessages(app) {
+  const conversations = await listStoredConversations(app);
+  const readPage = ({ id }) => app.backend.listMessages(app.account.uid, id);
+  return (await act(() => Promise.all(conversations.map(readPage)))).flat();
+}
+
+export function listStoredMemoryItems({ backend, account }) {
+  return act(() => backend.listMemoryItems(account.uid));
+}
