@@ -6,7 +6,17 @@ import type { CaptureOptions } from './scene';
 /** Long enough for a sheet's animation and a re-layout. */
 const SETTLE_MS = 500;
 
-export const DEVICES = {
+/**
+ * Chromium drops a media query's change event if `matches` is read before the event is sent, which
+ * a screen that renders often does. Reading it from a second query object keeps the event.
+ */
+const MEDIA_QUERY_PATCH = `{
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}`;
+
+const DEVICES = {
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34, left: 0, right: 0 } },
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
   landscape: { width: 844, height: 390, insets: { top: 0, bottom: 21, left: 47, right: 47 } },
@@ -16,6 +26,7 @@ export const DEVICES = {
 type Device = (typeof DEVICES)['phone'];
 
 export async function createCapturer(page: Page) {
+  await page.addInitScript(MEDIA_QUERY_PATCH);
   const devTools = await page.context().newCDPSession(page);
 
   async function emulateDevice({ width, height, insets }: Device, colorScheme: 'light' | 'dark') {
