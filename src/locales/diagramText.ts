@@ -62,7 +62,7 @@ export function getDiagramTitle(diagram: ResolvedDiagram): string {
 
 function getVoicingCaption({ tags, cagedShape, difficulty, frets }: Voicing): string {
   const difficultyText = t(`diagrams.difficulties.${difficulty}`);
-  if (tags.includes('open')) return joinParts(t('diagrams.openChord'), difficultyText);
+  if (tags.includes('open')) return joinParts(t('diagrams.openPosition'), difficultyText);
   const positionText = cagedShape
     ? t('diagrams.shape', { shape: cagedShape })
     : formatFret(Math.min(...frets.filter((fret) => fret > 0)));
@@ -122,6 +122,10 @@ function joinNames(names: readonly string[]): string {
 export function getDiagramSummary(diagram: ResolvedDiagram): string {
   switch (diagram.kind) {
     case 'neck':
+      // A short note map has its notes in the title.
+      if (diagram.type === 'note_map' && diagram.noteNames.length <= MAX_TITLE_NOTE_COUNT) {
+        return t('diagrams.placeCount', { count: diagram.markers.length });
+      }
       return joinNames(diagram.noteNames);
     case 'progression':
       return joinNames([...new Set(diagram.chords.map(({ name }) => name))]);

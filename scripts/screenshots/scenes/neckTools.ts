@@ -86,7 +86,7 @@ async function captureKeysAndNotes({ press, capture }: SceneContext) {
 
 async function captureGrid({ capture, page }: SceneContext) {
   await capture('neck-grid', { isMainScreen: true });
-  await page.getByText('Fretside doesn’t replace').last().scrollIntoViewIfNeeded();
+  await page.getByText('Every place a note lives').scrollIntoViewIfNeeded();
   await capture('neck-grid-end');
 }
 
@@ -102,6 +102,43 @@ async function captureLeftHanded({ press, capture }: SceneContext) {
   await capture('neck-left-handed-chords');
 }
 
+/** A conversation scrolls to its end after it opens. */
+const LIST_SETTLE_MS = 1500;
+
+/** The sample conversations and the cards in them, with one title per type. */
+const CARD_TITLES = {
+  'How do I get from G to C without stopping?': { chord: 'C' },
+  'What can I solo with over a blues in A?': {
+    scale: 'A minor pentatonic',
+    progression: 'Loose Change at the Depot',
+    'note-map': 'A',
+  },
+  'My strumming sounds stiff. What should I try?': { strum: 'Strum' },
+  'How does CAGED work for D?': { triad: 'D triad' },
+  'Which chords are in the key of E minor?': { circle: 'E minor' },
+};
+
+async function captureCards({ press, capture, page }: SceneContext) {
+  for (const [conversationTitle, titlesByType] of Object.entries(CARD_TITLES)) {
+    await press('Past conversations');
+    await press(conversationTitle);
+    await page.waitForTimeout(LIST_SETTLE_MS);
+    for (const [type, title] of Object.entries(titlesByType)) {
+      await page
+        .getByTestId('diagram-card')
+        .filter({ has: page.getByLabel(`Play ${title}`, { exact: true }) })
+        .last()
+        .evaluate((card) => card.scrollIntoView({ block: 'center' }));
+      await capture(`neck-cards-${type}`, { isMainScreen: true });
+      if (type !== 'progression' && type !== 'strum') continue;
+      await press(`Show ${title} fullscreen`);
+      await press(`Play ${title}`);
+      await capture(`neck-cards-${type}-fullscreen`, { isLandscape: true });
+      await press('Close fullscreen');
+    }
+  }
+}
+
 function createToolScene(name: string, run: Scene['run']): Scene {
   return {
     name,
@@ -113,6 +150,11 @@ function createToolScene(name: string, run: Scene['run']): Scene {
 }
 
 export const scenes: Scene[] = [
+  {
+    name: 'neck-cards',
+    account: { plan: 'active', credits: 10, conversations: 'sample' },
+    run: captureCards,
+  },
   createToolScene('neck-grid', captureGrid),
   createToolScene('neck-scales', captureScales),
   createToolScene('neck-chords', captureChords),

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,10 +11,11 @@ interface ChordTabProps {
   isSelected?: boolean;
   isSounding?: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A chord's name above its numeral. Tabs in a row share its width. */
-export function ChordTab({ name, caption, isSelected, isSounding, onPress }: ChordTabProps) {
+export function ChordTab({ name, caption, isSelected, isSounding, onPress, style }: ChordTabProps) {
   const { colors } = useTheme();
   const restingLook = isSelected
     ? { fill: colors.text, name: colors.invertedText, caption: colors.invertedText }
@@ -28,7 +29,7 @@ export function ChordTab({ name, caption, isSelected, isSounding, onPress }: Cho
       label={`${name}, ${caption}`}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, { backgroundColor: look.fill }]}
+      style={[styles.tab, { backgroundColor: look.fill }, style]}
     >
       <Text
         variant="label"

@@ -9,26 +9,25 @@ import { Touchable } from '@/components/ui/Touchable';
 import { sizes } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-/** Returns the route that shows `spec`, or null for a strum, which has no tool. */
+/** Returns the name and params of the route that shows `spec`. A strum has no tool. */
 function getToolRoute(spec: DiagramSpec) {
   switch (spec.type) {
     case 'chord_voicing':
-      return { name: 'ChordDetail', params: spec.params } as const;
+      return ['ChordDetail', spec.params] as const;
     case 'scale':
-      return { name: 'Scales', params: { spec } } as const;
+      return ['Scales', { spec }] as const;
     case 'note_map':
-      return { name: 'NoteMap', params: { spec } } as const;
+      return ['NoteMap', { spec }] as const;
     case 'triad':
     case 'caged':
     case 'power_chord':
-      return { name: 'Shapes', params: { spec } } as const;
+      return ['Shapes', { spec }] as const;
     case 'circle_of_fifths':
-      return { name: 'Circle', params: { spec } } as const;
+      return ['Circle', { spec }] as const;
     case 'progression': {
-      if ('progressionId' in spec.params)
-        return { name: 'PlayAlong', params: spec.params } as const;
+      if ('progressionId' in spec.params) return ['PlayAlong', spec.params] as const;
       const params = { root: spec.params.root, mode: spec.params.mode };
-      return { name: 'Circle', params: { spec: { type: 'circle_of_fifths', params } } } as const;
+      return ['Circle', { spec: { type: 'circle_of_fifths', params } }] as const;
     }
     case 'strum':
       return null;
@@ -41,13 +40,14 @@ export function ToolLink({ spec }: { spec: DiagramSpec }) {
   const navigation = useNavigation();
   const route = getToolRoute(spec);
   if (!route) return null;
-  const label = t(`diagrams.openIn.${route.name}`);
+  const [routeName] = route;
+  const label = t(`diagrams.openIn.${routeName}`);
 
   return (
     <Touchable
       role="link"
       label={label}
-      onPress={() => navigation.navigate(route)}
+      onPress={() => navigation.navigate(...route)}
       style={styles.link}
     >
       <Text variant="callout" color="secondaryText" maxFontSizeMultiplier={1.2}>

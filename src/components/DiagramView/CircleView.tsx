@@ -7,6 +7,7 @@ import { useSoundingStep } from '@/hooks/useDiagramPlayback';
 import { accentColors, spacing } from '@/themes/tokens';
 
 const CHORD_LIST_WIDTH = 88;
+const MIN_LARGE_SIZE = 240;
 
 interface CircleViewProps {
   diagram: ResolvedCircle;
@@ -23,6 +24,7 @@ export function useSoundingKeyChordIndex(diagram: ResolvedCircle): number | null
 export function CircleView({ diagram, width, height }: CircleViewProps) {
   const soundingChordIndex = useSoundingKeyChordIndex(diagram);
   const size = Math.min(width, height);
+  const isLarge = size >= MIN_LARGE_SIZE;
 
   return (
     <View style={[styles.container, { width, height }]}>
@@ -35,14 +37,19 @@ export function CircleView({ diagram, width, height }: CircleViewProps) {
             return (
               <View key={numeral} style={[styles.chord, isSounding && styles.soundingChord]}>
                 <Text
-                  variant="caption"
+                  variant={isLarge ? 'body' : 'caption'}
                   color="secondaryText"
                   allowFontScaling={false}
-                  style={[styles.numeral, textStyle]}
+                  style={[isLarge ? styles.largeNumeral : styles.numeral, textStyle]}
                 >
                   {numeral}
                 </Text>
-                <Text variant="label" allowFontScaling={false} numberOfLines={1} style={textStyle}>
+                <Text
+                  variant={isLarge ? 'section' : 'label'}
+                  allowFontScaling={false}
+                  numberOfLines={1}
+                  style={textStyle}
+                >
                   {name}
                 </Text>
               </View>
@@ -65,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: spacing.small,
   },
   numeral: { width: 28 },
+  largeNumeral: { width: 44 },
   soundingChord: { backgroundColor: accentColors.sounding },
   soundingText: { color: accentColors.label },
 });

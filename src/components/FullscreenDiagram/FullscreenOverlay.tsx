@@ -10,16 +10,18 @@ import { DiagramView } from '@/components/DiagramView';
 import { ScrollingNeckView } from '@/components/DiagramView/NeckView';
 import { LabelModeControl } from '@/components/LabelModeControl';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+
 import { useKeepAwake } from '@/hooks/useKeepAwake';
-import { getDiagramCaption, getDiagramTitle } from '@/locales/diagramText';
+
 import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
 import { type FullscreenRequest, useFullscreenDiagramStore } from '@/stores/fullscreenDiagramStore';
 import { useAppScope } from '@/stores/scopeContext';
 import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-const SEGMENT_WIDTH = 72;
+import { FullscreenTitle } from './FullscreenTitle';
+
+const SEGMENT_WIDTH = 76;
 /** A tablet may ignore the orientation lock, and a neck must not fill its portrait height. */
 const MAX_HEIGHT_PER_WIDTH = 0.6;
 
@@ -78,12 +80,7 @@ export function FullscreenOverlay({ request }: { request: FullscreenRequest }) {
       <StatusBar hidden />
       <View style={styles.header}>
         <IconButton icon={X} label={t('diagrams.closeFullscreen')} onPress={closeFullscreen} />
-        <Text variant="headline" role="heading" numberOfLines={1} style={styles.title}>
-          {getDiagramTitle(diagram)}
-          <Text color="secondaryText" maxFontSizeMultiplier={1.4} style={styles.caption}>
-            {`   ${getDiagramCaption(diagram)}`}
-          </Text>
-        </Text>
+        <FullscreenTitle diagram={diagram} />
         {labelledLayout && (
           <LabelModeControl
             layout={labelledLayout}
@@ -112,7 +109,5 @@ export function FullscreenOverlay({ request }: { request: FullscreenRequest }) {
 
 const styles = StyleSheet.create({
   header: { height: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  title: { flex: 1 },
-  caption: { letterSpacing: 0, lineHeight: 32 },
   body: { flex: 1, justifyContent: 'center' },
 });

@@ -11,6 +11,8 @@ import { createMarkerPath, getLabelFontSize } from './markerShapes';
 import type { DrawnMarker } from './types';
 
 const DIMMED_OPACITY = 0.22;
+/** The faintest label that keeps a contrast of 4.5 on a dimmed marker. */
+const DIMMED_LABEL_OPACITY = 0.66;
 
 interface MarkersProps {
   geometry: NeckGeometry;
@@ -37,7 +39,7 @@ export function Markers({ geometry, markers, barres, mutedStringIndexes }: Marke
   const { colors } = useTheme();
   const { markerRadius, getFretX, getStringY, isFretVisible } = geometry;
   const visibleMarkers = markers.filter(({ fret }) => isFretVisible(fret));
-  const outlineWidth = Math.max(1.2, markerRadius * 0.13);
+  const outlineWidth = Math.max(1.3, markerRadius * 0.15);
   const mutedPath = mutedStringIndexes
     .map((stringIndex) =>
       createCrossPath(getFretX(0), getStringY(stringIndex), markerRadius * 0.42),
@@ -90,7 +92,8 @@ export function Markers({ geometry, markers, barres, mutedStringIndexes }: Marke
             x={getFretX(fret)}
             y={getStringY(stringIndex)}
             fontSize={fontSize}
-            color={isDimmed ? colors.secondaryText : accentColors.label}
+            color={isDimmed ? colors.text : accentColors.label}
+            opacity={isDimmed ? DIMMED_LABEL_OPACITY : 1}
             weight={isDimmed ? 'regular' : 'bold'}
           />
         );

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -29,6 +30,10 @@ export function OverviewStrip({
   const width = viewportWidth - 2 * spacing.gutter;
   const scale = width / contentWidth;
   const maxOffset = contentWidth - viewportWidth;
+  const brightMarkers = useMemo(
+    () => markers.map((marker) => ({ ...marker, isDimmed: false })),
+    [markers],
+  );
   const frameStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: Math.min(Math.max(scrollOffset.get(), 0), maxOffset) * scale }],
   }));
@@ -50,7 +55,7 @@ export function OverviewStrip({
         width={width}
         height={sizes.touchTarget - 2 * FRAME_INSET - 4}
         fretRange={WHOLE_NECK}
-        markers={markers}
+        markers={brightMarkers}
         hasFretNumbers={false}
       />
       <Animated.View

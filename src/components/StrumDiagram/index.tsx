@@ -39,6 +39,7 @@ export function StrumDiagram({ slots, soundingSlotIndex, width, height }: StrumD
   const hasStrings = rowHeight >= MIN_STRINGS_ROW_HEIGHT;
   const arrowInset = Math.max(arrowAreaHeight * 0.12, 8);
   const headSize = Math.min(slotWidth * 0.24, arrowAreaHeight * 0.2, 18);
+  const dotSize = Math.max(1.6, headSize * 0.22);
   const stringPath = [0, 1, 2, 3, 4, 5]
     .map((index) => `M0 ${arrowAreaHeight * (0.25 + index * 0.1)}h${width}`)
     .join('');
@@ -73,8 +74,8 @@ export function StrumDiagram({ slots, soundingSlotIndex, width, height }: StrumD
           )}
           fill="none"
           stroke={stroke === null ? colors.string : strokeColor}
-          strokeWidth={stroke === null ? 1.5 : Math.max(2, headSize * 0.42)}
-          strokeDasharray={stroke === null ? '1 4' : undefined}
+          strokeWidth={stroke === null ? dotSize : Math.max(2, headSize * 0.42)}
+          strokeDasharray={stroke === null ? [0.1, dotSize * 2.2] : undefined}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

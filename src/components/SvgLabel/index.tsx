@@ -11,16 +11,18 @@ interface SvgLabelProps {
   y: number;
   fontSize: number;
   color: string;
+  opacity?: number;
   weight?: keyof typeof fontFamilies;
 }
 
 /** Text centred on a point of an SVG. */
-export function SvgLabel({ text, x, y, fontSize, color, weight = 'bold' }: SvgLabelProps) {
+export function SvgLabel({ text, x, y, fontSize, color, opacity, weight = 'bold' }: SvgLabelProps) {
   return (
     <SvgText
       x={x}
       y={y + fontSize * BASELINE_OFFSET}
       fill={color}
+      fillOpacity={opacity}
       fontFamily={fontFamilies[weight]}
       fontSize={fontSize}
       textAnchor="middle"

@@ -48,7 +48,18 @@ export function CaptionedGroup({ caption, children }: { caption: string; childre
 
 const styles = StyleSheet.create({
   fullBleed: { marginHorizontal: -spacing.gutter },
-  controlRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
-  pickers: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.small },
+  controlRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+  },
+  pickers: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.small,
+  },
   group: { gap: spacing.tiny },
 });

@@ -1,6 +1,6 @@
 import { type FretRange, MAX_FRET, STRING_COUNT } from '@fretside/core';
 
-export interface NeckFrame {
+interface NeckFrame {
   width: number;
   height: number;
   fretRange: FretRange;
@@ -14,10 +14,17 @@ export type NeckGeometry = ReturnType<typeof createNeckGeometry>;
 
 export const WHOLE_NECK: FretRange = { firstFret: 0, lastFret: MAX_FRET };
 
+const LEGIBLE_MARKER_RADIUS = 13;
 const MAX_MARKER_RADIUS = 23;
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
+}
+
+/** Markers fill a narrow fret, to keep their labels legible, and leave room in a wide one. */
+function getMarkerRadius(stringSpacing: number, fretWidth: number): number {
+  const radiusByWidth = clamp(LEGIBLE_MARKER_RADIUS, fretWidth * 0.33, fretWidth * 0.44);
+  return Math.min(stringSpacing * 0.44, radiusByWidth, MAX_MARKER_RADIUS);
 }
 
 /** Computes the coordinates of a horizontal neck with the high E string on top. */
@@ -47,12 +54,12 @@ export function createNeckGeometry(frame: NeckFrame) {
     fretWidth,
     stringSpacing,
     numberRowHeight,
-    markerRadius: Math.min(stringSpacing * 0.45, fretWidth * 0.46, MAX_MARKER_RADIUS),
+    markerRadius: getMarkerRadius(stringSpacing, fretWidth),
     boardTop: stringSpacing * 0.2,
     boardHeight: stringSpacing * (STRING_COUNT - 0.4),
     getWireX,
     getFretX: (fret: number) =>
-      fret === 0 ? mirrorX(openColumnWidth * 0.42) : (getWireX(fret - 1) + getWireX(fret)) / 2,
+      fret === 0 ? mirrorX(openColumnWidth * 0.44) : (getWireX(fret - 1) + getWireX(fret)) / 2,
     getStringY: (stringIndex: number) => (STRING_COUNT - 0.5 - stringIndex) * stringSpacing,
     isFretVisible: (fret: number) =>
       fret === 0 ? hasOpenColumn : fret >= firstFret && fret < firstFret + fretCount,
@@ -62,7 +69,7 @@ export function createNeckGeometry(frame: NeckFrame) {
 /** Widens `range` evenly to at least `fretCount` fretted columns within the neck. */
 export function expandFretRange(range: FretRange, fretCount: number): FretRange {
   const firstFret = Math.max(1, range.firstFret);
-  const columnCount = Math.max(fretCount, range.lastFret - firstFret + 1);
+  const columnCount = clamp(fretCount, range.lastFret - firstFret + 1, MAX_FRET);
   const spareCount = columnCount - (range.lastFret - firstFret + 1);
   const startFret = clamp(firstFret - Math.floor(spareCount / 2), 1, MAX_FRET - columnCount + 1);
   return { firstFret: startFret === 1 ? 0 : startFret, lastFret: startFret + columnCount - 1 };

@@ -41,9 +41,9 @@ export const diagrams = {
   triadTitle: '{{name}} triad',
   strumTitle: 'Strum',
   unnamedShape: 'Your shape',
+  placeCount: '{{count}} places',
   noteCount: '{{count}} notes',
 
-  openChord: 'Open chord',
   barre: 'Barre',
   shape: '{{shape}} shape',
   atFret: 'Fret {{fret}}',

@@ -8,7 +8,7 @@ export const identifier = {
   muteString: '{{position}}. Tap to mute',
   names: 'Names, best first',
   readAs: 'Read as {{name}}',
-  examples: 'Or try one',
+  examples: 'Or try one of these',
   noMatchHint: 'These notes make no common chord. Move or mute one.',
   chordQuestion: 'Tell me about {{name}}',
   notesQuestion: 'What can I do with the notes {{notes}}?',

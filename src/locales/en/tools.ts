@@ -15,7 +15,7 @@ export const tools = {
     NoteMap: 'Note map',
   },
   captions: {
-    Chords: 'Find and hear any chord',
+    Chords: 'Find it and hear it',
     Scales: 'Any root, whole neck',
     Shapes: 'Movable shapes',
     Identifier: 'Name any shape',

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

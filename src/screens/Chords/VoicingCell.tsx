@@ -41,9 +41,8 @@ export const VoicingCell = memo(function VoicingCell({
           <View style={styles.header}>
             <Text
               variant={diagram.name.length <= MAX_SECTION_NAME_LENGTH ? 'section' : 'label'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.15}
             >
               {diagram.name}
             </Text>

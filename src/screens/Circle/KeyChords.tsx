@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChordTab } from '@/components/ChordTab';
-import { CaptionedGroup } from '@/components/ToolScreen/layout';
+import { CaptionedGroup, useToolDimensions } from '@/components/ToolScreen/layout';
 import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
 import { spacing } from '@/themes/tokens';
+
+const MIN_SINGLE_ROW_WIDTH = 354;
 
 interface KeyChordsProps {
   circle: ResolvedCircle;
@@ -18,6 +20,7 @@ interface KeyChordsProps {
 export function KeyChords({ circle, selectedIndex, soundingIndex, onSelect }: KeyChordsProps) {
   const { t } = useTranslation();
   const playDiagram = useDiagramPlaybackStore((state) => state.playDiagram);
+  const isWrapped = useToolDimensions().contentWidth < MIN_SINGLE_ROW_WIDTH;
 
   return (
     <CaptionedGroup caption={t('circle.chords')}>
@@ -33,6 +36,7 @@ export function KeyChords({ circle, selectedIndex, soundingIndex, onSelect }: Ke
               onSelect(chordIndex);
               playDiagram(chord);
             }}
+            style={isWrapped && styles.wrappedTab}
           />
         ))}
       </View>
@@ -42,4 +46,5 @@ export function KeyChords({ circle, selectedIndex, soundingIndex, onSelect }: Ke
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny },
+  wrappedTab: { flexBasis: '22%' },
 });

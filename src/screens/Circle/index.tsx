@@ -9,11 +9,13 @@ import { useSoundingKeyChordIndex } from '@/components/DiagramView/CircleView';
 import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
 import { useToolDimensions } from '@/components/ToolScreen/layout';
+import { Card } from '@/components/ui/Card';
 import { useDiagramPlayback } from '@/hooks/useDiagramPlayback';
 import { getDiagramTitle } from '@/locales/diagramText';
 import type { RootScreenProps } from '@/navigation/routes';
 import { playHaptic } from '@/services/haptics';
 import { usePreference } from '@/stores/preferencesStore';
+import { spacing } from '@/themes/tokens';
 
 import { KeyChords } from './KeyChords';
 import { KeyFacts } from './KeyFacts';
@@ -24,11 +26,13 @@ interface Key {
 }
 
 const DEFAULT_KEY: Key = { root: 'C', mode: 'major' };
-const MAX_CIRCLE_SIZE = 400;
+const MAX_CIRCLE_SIZE = 330;
+const CHORD_HEIGHT = 200;
+const CARD_INSET = 2 * (spacing.card + 1);
 
 export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
   const { t } = useTranslation();
-  const { contentWidth, neckHeight } = useToolDimensions();
+  const { contentWidth } = useToolDimensions();
   const preferFlats = usePreference('preferFlats');
   const [key, setKey] = useState(route.params?.spec.params ?? DEFAULT_KEY);
   const [chordIndex, setChordIndex] = useState(0);
@@ -51,7 +55,7 @@ export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
       title={t('tools.names.Circle')}
       question={t('circle.question', { key: getDiagramTitle(circle) })}
     >
-      <DiagramHeading diagram={circle} />
+      <DiagramHeading diagram={circle} caption={t('circle.hint')} />
       <View style={styles.circle}>
         <CircleDiagram
           circle={circle}
@@ -67,12 +71,15 @@ export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
         soundingIndex={soundingIndex}
         onSelect={setChordIndex}
       />
-      <DiagramHeading diagram={chord} />
-      <DiagramView diagram={chord} width={contentWidth} height={neckHeight} />
+      <Card style={styles.chordCard}>
+        <DiagramHeading diagram={chord} />
+        <DiagramView diagram={chord} width={contentWidth - CARD_INSET} height={CHORD_HEIGHT} />
+      </Card>
     </ToolScreen>
   );
 }
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center' },
+  chordCard: { gap: spacing.small },
 });

@@ -81,9 +81,6 @@ export function IdentifierScreen() {
           hasOverview
         />
       </FullBleed>
-      <CaptionedGroup caption={t('identifier.strings')}>
-        <StringButtons frets={shape.frets} onTogglePosition={togglePosition} />
-      </CaptionedGroup>
       <Readings
         status={status}
         readings={readings}
@@ -91,6 +88,9 @@ export function IdentifierScreen() {
         onSelectReading={showReading}
         onSelectExample={setFrets}
       />
+      <CaptionedGroup caption={t('identifier.strings')}>
+        <StringButtons frets={shape.frets} onTogglePosition={togglePosition} />
+      </CaptionedGroup>
       <LabelModeControl layout={shape} value={labelMode} onChange={setLabelMode} />
     </ToolScreen>
   );

@@ -21,6 +21,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { usePreference } from '@/stores/preferencesStore';
 
 import { FretTable } from './FretTable';
+import { NoteSets } from './NoteSets';
 
 const DEFAULT_NOTES = ['C', 'G'];
 const NO_MARKERS = [] as const;
@@ -90,7 +91,7 @@ export function NoteMapScreen({ route }: RootScreenProps<'NoteMap'>) {
           ))}
         </View>
       </CaptionedGroup>
-      {diagram && <FretTable diagram={diagram} />}
+      {diagram ? <FretTable diagram={diagram} /> : <NoteSets onSelect={setNotes} />}
     </ToolScreen>
   );
 }

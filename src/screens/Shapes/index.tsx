@@ -8,7 +8,7 @@ import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
 import { useToolDimensions } from '@/components/ToolScreen/layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
+
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ChordPickers, ShapeChips } from './ShapeControls';
@@ -21,7 +21,7 @@ import {
 } from './shapeSelection';
 
 /** Leaves room for the overview below the neck. */
-const NECK_HEIGHT_FACTOR = 0.85;
+const NECK_HEIGHT_FACTOR = 0.88;
 
 export function ShapesScreen({ route }: RootScreenProps<'Shapes'>) {
   const { t } = useTranslation();
@@ -55,12 +55,9 @@ export function ShapesScreen({ route }: RootScreenProps<'Shapes'>) {
         height={neckHeight * NECK_HEIGHT_FACTOR}
         labelMode={labelMode}
       />
-      <ShapeChips selection={selection} onChange={updateSelection} />
       <ShapeOverview selection={selection} width={contentWidth} />
+      <ShapeChips selection={selection} onChange={updateSelection} />
       <LabelModeControl layout={diagram} value={labelMode} onChange={setLabelMode} />
-      <Text variant="callout" color="secondaryText">
-        {t(`shapes.tips.${family}`, { name })}
-      </Text>
     </ToolScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AccountGate } from '@/components/AccountGate';
 import { SafetyNotice } from '@/components/SafetyNotice';
 import { useToolDimensions } from '@/components/ToolScreen/layout';
 import { Screen } from '@/components/ui/Screen';
 import { getMeter } from '@/lib/audio/meter';
 import { useMetronomeSettings } from '@/stores/metronomeStore';
+import { useSessionStore } from '@/stores/sessionStore';
 import { useSelectedTuning } from '@/stores/tuningsStore';
 import { spacing } from '@/themes/tokens';
 
@@ -45,11 +45,12 @@ export function ToolsScreen() {
   const { t } = useTranslation();
   const { contentWidth } = useToolDimensions();
   const { bpm, timeSignature } = useMetronomeSettings();
+  const isVisitor = useSessionStore((state) => state.account === null);
   const tuning = useSelectedTuning();
   const neckWidth = Math.min((contentWidth - spacing.medium) / 2 - TILE_INSET, MAX_NECK_WIDTH);
 
   return (
-    <Screen header="tab" title={t('tools.title')}>
+    <Screen header="tab" title={t('tools.title')} footer={isVisitor && <SafetyNotice />}>
       <View style={styles.grid}>
         <ToolTile route="Tuner" caption={tuning.name}>
           <TunerDrawing />
@@ -79,7 +80,6 @@ export function ToolsScreen() {
           <NeckDrawing {...NOTE_MAP} width={contentWidth - TILE_INSET} height={NOTE_MAP_HEIGHT} />
         </ToolTile>
       </View>
-      <AccountGate fallback={<SafetyNotice />}>{null}</AccountGate>
     </Screen>
   );
 }
