@@ -1,13 +1,14 @@
+import { createDecimator } from './pitch/decimator';
 import { createFundamentalEstimator } from './pitch/fundamentalEstimator';
-import { createNoveltyMeter } from './pitch/novelty';
+import { createNoveltyMeter, MAX_NOVELTY_WINDOW_LENGTH } from './pitch/novelty';
 import { createOnsetDetector } from './pitch/onsetDetector';
 import { createPeakFinder } from './pitch/peaks';
 import { computeAmplitudes, createSpectrumAnalyzer, FFT_LENGTH } from './pitch/spectrum';
-import { createResampler } from './resampler';
 
-/** The input is decimated by the largest integer that keeps the rate at or above this. */
-const MIN_ANALYSIS_RATE = 8000;
+const MIN_SAMPLE_RATE = 8000;
 const MIN_WINDOW_SECONDS = 0.045;
+/** A stream can start with mains hum, whose partials a shorter window does not resolve. */
+const MIN_INITIAL_WINDOW_SECONDS = 0.09;
 const MAX_WINDOW_SECONDS = 0.16;
 const NOVELTY_WINDOW_SECONDS = 0.12;
 const MIN_HOP_SECONDS = 0.04;
@@ -29,25 +30,25 @@ export type PitchTracker = {
  * to a harmonic series, in a window that starts at the latest pluck. See docs/pitch-tracker.md.
  */
 export function createPitchTracker(sampleRate: number): PitchTracker {
-  if (!Number.isFinite(sampleRate) || sampleRate < MIN_ANALYSIS_RATE) {
-    throw new RangeError(`sampleRate must be at least ${MIN_ANALYSIS_RATE} Hz, got ${sampleRate}`);
+  if (!Number.isFinite(sampleRate) || sampleRate < MIN_SAMPLE_RATE) {
+    throw new RangeError(`sampleRate must be at least ${MIN_SAMPLE_RATE} Hz, got ${sampleRate}`);
   }
-  const analysisRate = sampleRate / Math.floor(sampleRate / MIN_ANALYSIS_RATE);
-  const minWindowLength = Math.round(MIN_WINDOW_SECONDS * analysisRate);
+  const decimator = createDecimator(sampleRate);
+  const analysisRate = decimator.outputRate;
   const maxWindowLength = Math.min(FFT_LENGTH, Math.round(MAX_WINDOW_SECONDS * analysisRate));
   const noveltyLength = Math.min(
-    maxWindowLength,
+    MAX_NOVELTY_WINDOW_LENGTH,
     Math.round(NOVELTY_WINDOW_SECONDS * analysisRate),
   );
 
-  const resampler = createResampler(sampleRate, analysisRate);
   const onsetDetector = createOnsetDetector(analysisRate);
-  const analyzer = createSpectrumAnalyzer();
+  const analyzer = createSpectrumAnalyzer(FFT_LENGTH);
   const peakFinder = createPeakFinder(analysisRate);
   const estimator = createFundamentalEstimator();
   const history = new Float32Array(3 * noveltyLength + MAX_SEGMENT_LENGTH);
   const spectrum = new Float64Array(peakFinder.binCount);
-  const noveltyMeter = createNoveltyMeter(analyzer, peakFinder.binCount);
+  const noveltyMeter = createNoveltyMeter();
+  let minWindowSeconds = MIN_INITIAL_WINDOW_SECONDS;
   let samplesSinceOnset = 0;
   let samplesSinceAnalysis = 0;
   let isNoveltyFinal = true;
@@ -62,6 +63,7 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
     const onsetAge = onsetDetector.processSamples(segment);
     if (onsetAge !== null) {
       samplesSinceOnset = onsetAge;
+      minWindowSeconds = MIN_WINDOW_SECONDS;
       isNoveltyFinal = false;
       estimator.reset();
     }
@@ -77,7 +79,7 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
   }
 
   function estimatePitch(minAmplitude: number): number | null {
-    if (samplesSinceOnset < minWindowLength) return null;
+    if (samplesSinceOnset < minWindowSeconds * analysisRate) return null;
     const windowLength = Math.min(maxWindowLength, samplesSinceOnset);
     updateNovelty();
     computeAmplitudes(analyzer.computeSpectrum(history.subarray(-windowLength)), spectrum);
@@ -87,7 +89,7 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
 
   return {
     processSamples(samples) {
-      const decimated = resampler.processSamples(samples);
+      const decimated = decimator.processSamples(samples);
       for (let start = 0; start < decimated.length; start += MAX_SEGMENT_LENGTH) {
         appendSegment(decimated.subarray(start, start + MAX_SEGMENT_LENGTH));
       }

@@ -134,6 +134,21 @@ describe('interference', () => {
     expectNoPitch(trackPitch(mixSignals([noise, 0], [hum, sampleRate]), sampleRate));
   });
 
+  it.each([49.8, 60.2])(
+    'gives no reading as a stream starts with high-passed %d Hz hum',
+    (frequencyHz) => {
+      const getAmplitude = (harmonic: number) =>
+        harmonic >= 3 && harmonic <= 8 ? 1 / harmonic : 0;
+      for (let phaseSeed = 1; phaseSeed <= 20; phaseSeed++) {
+        const hum = generateTone({ frequencyHz, durationSeconds: 0.1, getAmplitude, phaseSeed });
+        const tracker = createPitchTracker(sampleRate);
+        expectNoPitch(
+          [hum.subarray(0, 2400), hum.subarray(2400)].map((chunk) => tracker.processSamples(chunk)),
+        );
+      }
+    },
+  );
+
   it('reads a low string without its fundamental, over noise and hum', () => {
     const hum = generateTone({
       frequencyHz: 50,

@@ -1,5 +1,7 @@
-import type { ComplexSpectrum, SpectrumAnalyzer } from './spectrum';
+import { type ComplexSpectrum, createSpectrumAnalyzer, FFT_LENGTH } from './spectrum';
 
+/** Novelty is constant across a peak's main lobe, so half the frequency resolution suffices. */
+export const MAX_NOVELTY_WINDOW_LENGTH = FFT_LENGTH / 2;
 const MIN_NOVELTY = 0.05;
 /** The prediction error that decay, beating and drift cause, relative to the amplitude. */
 const PREDICTION_TOLERANCE = 0.4;
@@ -7,8 +9,8 @@ const PREDICTION_TOLERANCE = 0.4;
 export type NoveltyMeter = {
   /** Compares the `windowLength` samples from `onsetIndex` with the two windows before them. */
   measureOnset(samples: Float32Array, onsetIndex: number, windowLength: number): void;
-  /** Returns the fraction of a bin's amplitude that the measured onset contributed; 1 without one. */
-  getNovelty(bin: number): number;
+  /** Returns the fraction of a peak's amplitude that the measured onset contributed; 1 without one. */
+  getNovelty(peakBin: number): number;
 };
 
 /**
@@ -18,7 +20,9 @@ export type NoveltyMeter = {
  * detection in the complex domain", 2004). Unlike magnitude subtraction, this keeps the partials
  * of a string that is plucked again, because the pluck resets their phase.
  */
-export function createNoveltyMeter(analyzer: SpectrumAnalyzer, binCount: number): NoveltyMeter {
+export function createNoveltyMeter(): NoveltyMeter {
+  const analyzer = createSpectrumAnalyzer(MAX_NOVELTY_WINDOW_LENGTH);
+  const binCount = MAX_NOVELTY_WINDOW_LENGTH / 2 + 1;
   const createSpectrum = () => ({
     real: new Float64Array(binCount),
     imaginary: new Float64Array(binCount),
@@ -34,8 +38,8 @@ export function createNoveltyMeter(analyzer: SpectrumAnalyzer, binCount: number)
     target: ComplexSpectrum,
   ): void {
     const { real, imaginary } = analyzer.computeSpectrum(samples.subarray(start, start + length));
-    target.real.set(real.subarray(0, binCount));
-    target.imaginary.set(imaginary.subarray(0, binCount));
+    target.real.set(real);
+    target.imaginary.set(imaginary);
   }
 
   return {
@@ -44,7 +48,8 @@ export function createNoveltyMeter(analyzer: SpectrumAnalyzer, binCount: number)
       storeSpectrum(samples, onsetIndex - windowLength, windowLength, before);
       storeSpectrum(samples, onsetIndex, windowLength, after);
     },
-    getNovelty(bin) {
+    getNovelty(peakBin) {
+      const bin = Math.round((peakBin * MAX_NOVELTY_WINDOW_LENGTH) / FFT_LENGTH);
       const amplitudeBefore = getAmplitude(before, bin);
       const predictedPhase = 2 * getPhase(before, bin) - getPhase(earliest, bin);
       const predictionError = Math.hypot(

@@ -1,21 +1,22 @@
 import type { RealFft } from '../fft';
 import { createRealFft } from '../fft';
 
+/** The FFT length of the spectrum in which peaks are found. */
 export const FFT_LENGTH = 2048;
 
 export type ComplexSpectrum = Pick<RealFft, 'real' | 'imaginary'>;
 
 export type SpectrumAnalyzer = {
   /**
-   * Returns the spectrum of the Hann-windowed `samples`, zero-padded to `FFT_LENGTH`. A sinusoid
+   * Returns the spectrum of the Hann-windowed `samples`, zero-padded to `fftLength`. A sinusoid
    * peaks at its own amplitude for any `samples.length`. The next call overwrites the result.
    */
   computeSpectrum(samples: Float32Array): ComplexSpectrum;
 };
 
-export function createSpectrumAnalyzer(): SpectrumAnalyzer {
-  const fft = createRealFft(FFT_LENGTH);
-  const frame = new Float64Array(FFT_LENGTH);
+export function createSpectrumAnalyzer(fftLength: number): SpectrumAnalyzer {
+  const fft = createRealFft(fftLength);
+  const frame = new Float64Array(fftLength);
 
   return {
     computeSpectrum(samples) {
