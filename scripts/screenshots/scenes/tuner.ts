@@ -87,4 +87,27 @@ export const scenes: Scene[] = [
       await capture('tuner-delete');
     },
   },
+  {
+    name: 'tuner-microphone',
+    async run(context) {
+      const { page, press, capture, waitForText } = context;
+      await page.evaluate(() => fretsideDev.audio.holdPermissionPrompt());
+      await openTuner(context);
+      await capture('tuner-asking');
+      await press('Back');
+
+      await page.evaluate(() => fretsideDev.audio.setPermission(false));
+      await openTuner(context);
+      await capture('tuner-denied', { isMainScreen: true });
+      await press('Back');
+
+      await page.evaluate(() => fretsideDev.audio.setPermission(true));
+      await page.evaluate(() => fretsideDev.audio.setStalled(true));
+      await openTuner(context);
+      await waitForText('Microphone lost');
+      await capture('tuner-lost');
+      await waitForText('Can’t hear the microphone');
+      await capture('tuner-failed');
+    },
+  },
 ];

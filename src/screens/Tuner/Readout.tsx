@@ -68,15 +68,14 @@ function NoteReadout({ reading, noteSize }: ReadoutProps & { reading: TunerReadi
   }
   useAnnouncement(`${note}. ${instruction}`);
 
+  // The explicit height lets the line overflow its row, where native layout would clip it.
+  const letterFont = { fontSize: noteSize, lineHeight: 1.2 * noteSize, height: 1.2 * noteSize };
   const suffixFont = { fontSize: 0.36 * noteSize, lineHeight: 0.44 * noteSize };
   return (
     <View style={styles.readout}>
       <View accessible role="img" aria-label={note} style={[styles.note, { height: noteSize }]}>
         <View style={{ width: 0.3 * noteSize }} />
-        <Text
-          allowFontScaling={false}
-          style={[styles.bold, { fontSize: noteSize, lineHeight: 1.2 * noteSize }]}
-        >
+        <Text allowFontScaling={false} style={[styles.bold, letterFont]}>
           {letter}
         </Text>
         <View style={{ width: 0.3 * noteSize }}>

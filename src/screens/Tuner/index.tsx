@@ -72,7 +72,7 @@ function ModeControl() {
       ]}
       value={isLocked}
       onChange={(shouldLock) => (shouldLock ? lockString(targetIndex) : unlockString())}
-      segmentWidth={70}
+      segmentWidth={66}
     />
   );
 }
