@@ -16,6 +16,10 @@ async function waitForBalance({ page }: SceneContext, creditCount: number): Prom
   await page.evaluate(() => fretsideDev.audio.finishSpeech());
 }
 
+function holdChatRequest({ page }: SceneContext): Promise<Route> {
+  return new Promise((resolve) => void page.route(CHAT_URL, resolve));
+}
+
 export const scenes: Scene[] = [
   {
     name: 'tutor-visitor',
@@ -41,7 +45,7 @@ export const scenes: Scene[] = [
       await capture('tutor-chat-report');
       await press('Close');
 
-      const heldRequest = new Promise<Route>((resolve) => void page.route(CHAT_URL, resolve));
+      const heldRequest = holdChatRequest(context);
       await askQuestion(context, 'What can I solo with over a blues in A?');
       await waitForText('Thinking…');
       await capture('tutor-chat-sending');
@@ -50,8 +54,13 @@ export const scenes: Scene[] = [
       await capture('tutor-chat-failed', { isMainScreen: true });
 
       await page.unroute(CHAT_URL);
+      // This answer arrives while another tab is on screen.
+      const heldRetry = holdChatRequest(context);
       await press('Retry');
-      await waitForBalance(context, 7);
+      await press('Tools');
+      await (await heldRetry).continue();
+      await page.getByLabel('7 credits. Top up').waitFor({ state: 'attached' });
+      await press('Tutor');
       await capture('tutor-chat-scale');
 
       await page.evaluate(() => fretsideDev.connectivity.setOnline(false));
@@ -61,6 +70,33 @@ export const scenes: Scene[] = [
       const longText = 'My barre chords keep buzzing. '.repeat(MAX_MESSAGE_LENGTH / 28);
       await page.getByLabel('Your question').fill(longText);
       await capture('tutor-chat-too-long', { isMainScreen: true });
+    },
+  },
+  {
+    name: 'tutor-blocked',
+    account: { plan: 'active', credits: 0, conversations: 'sample' },
+    async run(context) {
+      const { page, press, waitForText, capture } = context;
+      await askQuestion(context, 'How do I play G?');
+      await waitForText(/\$\d/);
+      await capture('tutor-blocked-credits');
+      await press('Close');
+
+      await page.route(/\/documents/, (route) => route.fulfill({ status: 503, json: {} }));
+      await page.evaluate(() => fretsideDev.connectivity.setOnline(false));
+      await press('Past conversations');
+      await capture('tutor-blocked-list');
+      await press('How does CAGED work for D?');
+      await waitForText('Not saved on this phone');
+      await capture('tutor-blocked-no-copy');
+
+      await page.evaluate(() => {
+        const keys = Object.keys(localStorage).filter((key) => key.includes(':account:'));
+        for (const key of keys) localStorage.removeItem(key);
+      });
+      await page.reload();
+      await waitForText('Couldn’t load your account');
+      await capture('tutor-blocked-account');
     },
   },
   {

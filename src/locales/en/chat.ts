@@ -9,7 +9,7 @@ export const chat = {
   managePlan: 'Update',
   preview: {
     headline: 'Ask out loud. Keep playing.',
-    pitch: 'Answers come with real shapes you can hear.',
+    pitch: 'Get real shapes you can see and hear.',
     expiredHeadline: 'Your plan has ended',
     expiredPitch: 'Your conversations are still here to read.',
     question: 'Is there an easier F?',

@@ -1,7 +1,7 @@
 export const memory = {
   title: 'What the tutor knows',
   intro:
-    'The tutor uses these facts to fit its answers to you. Delete one and it’s never used again.',
+    'The tutor uses these facts to fit its answers to you. Delete any you’d like it to forget.',
   loadFailed: 'Couldn’t load what the tutor knows',
   refreshFailed: 'Couldn’t update this list.',
   offlineHint: 'Showing what’s on this phone.',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
@@ -27,14 +28,15 @@ function getLatestRowVersion(rows: MessageRow[]): string {
 
 export function MessageList({ conversationId, rows, header, onStartReached }: MessageListProps) {
   const listRef = useRef<FlashListRef<MessageRow>>(null);
-  const [initialScrollIndex] = useState(rows.length - 1);
+  const isFocused = useIsFocused();
   const shownVersionRef = useRef(getLatestRowVersion(rows));
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
 
   /** Shows an answer from its start, and a pending question to its end. The rows are measured by now. */
   function scrollToLatestTurn(): void {
     const version = getLatestRowVersion(rows);
-    if (version === shownVersionRef.current) return;
+    // A hidden screen cannot scroll, so it catches up when it is shown again.
+    if (version === shownVersionRef.current || !isFocused) return;
     shownVersionRef.current = version;
     const viewPosition = rows.at(-1)?.kind === 'pending' ? 1 : 0;
     requestAnimationFrame(() => {
@@ -68,7 +70,7 @@ export function MessageList({ conversationId, rows, header, onStartReached }: Me
         keyExtractor={getRowId}
         getItemType={getRowKind}
         renderItem={renderRow}
-        initialScrollIndex={initialScrollIndex}
+        initialScrollIndex={rows.length - 1}
         onCommitLayoutEffect={scrollToLatestTurn}
         onStartReached={onStartReached}
         onStartReachedThreshold={0.5}

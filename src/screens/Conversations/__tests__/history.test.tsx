@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore/lite';
 
 import { CONVERSATION_PAGE_SIZE, MESSAGE_PAGE_SIZE } from '@/services/backend/historyRepository';
+import { eraseOtherAccountCopies } from '@/stores/accountCopy';
 
 import { enterText, pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
@@ -181,6 +182,18 @@ describe('offline', () => {
       expect(await screen.findByText(/^Answer 1\./)).toBeOnTheScreen();
     },
   );
+
+  test('without a copy of the account the tab shows an error, and recovers by itself', async () => {
+    await renderHistory();
+    await waitForBalance(10);
+    await act(() => eraseOtherAccountCopies(null));
+
+    const app = await renderApp({ isOnline: false });
+    await screen.findByText('Couldn’t load your account');
+    await app.setOnline(true);
+
+    expect(await waitForBalance(10)).toBeOnTheScreen();
+  });
 
   test('the next account sees nothing of the previous one', async () => {
     await renderHistory();
