@@ -11,10 +11,16 @@ export function launchBrowser(): Promise<Browser> {
   });
 }
 
-/** Draws a square SVG at `size` pixels. The extension of `outputFile` selects PNG or JPEG. */
-export async function renderSvg(browser: Browser, svg: string, size: number, outputFile: string) {
+/** Draws a square SVG at `size` pixels. The extension of `outputFile` selects the format. */
+export async function renderSvg(
+  browser: Browser,
+  svg: string,
+  size: number,
+  outputFile: string,
+  quality?: number,
+) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`<style>body{margin:0}svg{display:block;width:100vw}</style>${svg}`);
-  await page.screenshot({ path: outputFile, omitBackground: true });
+  await page.screenshot({ path: outputFile, omitBackground: true, quality });
   await page.close();
 }
