@@ -60,6 +60,9 @@ export const accentColors = {
   label: '#1c1917',
 };
 
+/** How strongly a cover's colour tints the page behind the play-along. */
+export const coverTintOpacities = { light: 0.5, dark: 0.45 };
+
 /** Each weight is its own family, because Android does not select a bundled font by `fontWeight`. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',

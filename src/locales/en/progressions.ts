@@ -1,1 +1,15 @@
-export const progressions = {} as const;
+export const progressions = {
+  title: 'Progressions',
+  allGenres: 'All',
+  genres: {
+    pop: 'Pop',
+    rock: 'Rock',
+    blues: 'Blues',
+    folk: 'Folk',
+    jazz: 'Jazz',
+    soul_funk: 'Soul & Funk',
+    latin_reggae: 'Latin & Reggae',
+    country: 'Country',
+  },
+  details: '{{difficulty}} · {{bpm}} BPM',
+} as const;

@@ -1,9 +1,19 @@
-import { Screen } from '@/components/ui/Screen';
+import { useState } from 'react';
 
-export function PlayAlongScreen() {
+import type { RootScreenProps } from '@/navigation/routes';
+import { useAudioCoordinator } from '@/stores/audioCoordinator';
+import { createPlayAlongStore } from '@/stores/playAlongStore';
+
+import { PlayAlongContext } from './playAlongContext';
+import { Player } from './Player';
+
+export function PlayAlongScreen({ route }: RootScreenProps<'PlayAlong'>) {
+  const { progressionId, root } = route.params;
+  const { transport } = useAudioCoordinator();
+  const [store] = useState(() => createPlayAlongStore(transport, progressionId, root));
   return (
-    <Screen header="back" title="PlayAlong">
-      {null}
-    </Screen>
+    <PlayAlongContext value={store}>
+      <Player />
+    </PlayAlongContext>
   );
 }

@@ -24,6 +24,7 @@ export {
   STANDARD_TUNING,
   STRING_COUNT,
 } from './theory/fretboard';
+export { spellTonic } from './theory/keys';
 export * from './theory/notes';
 export { getVoicing, listChordVoicings, listVoicings } from './voicings/library';
 export * from './voicings/selectVoicings';

@@ -1,0 +1,111 @@
+import type { ProgressionChord } from '@fretside/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { listChartBars, listChartRows } from '@/lib/playAlong/chart';
+import { sizes, spacing } from '@/themes/tokens';
+import { useTheme } from '@/themes/useTheme';
+
+import { usePlayAlongLayout } from './layout';
+import { useDisplayedChordIndex, usePlayAlong } from './playAlongContext';
+
+const MIN_CELL_WIDTH = 56;
+const CELL_RADIUS = 10;
+
+interface ChartCellProps {
+  chord: ProgressionChord;
+  chordIndex: number;
+  barIndex: number;
+  isCurrent: boolean;
+}
+
+const ChartCell = memo(function ChartCell({
+  chord,
+  chordIndex,
+  barIndex,
+  isCurrent,
+}: ChartCellProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const previewChord = usePlayAlong((state) => state.previewChord);
+  return (
+    <Touchable
+      label={t('playAlong.chartChord', { bar: barIndex + 1, name: chord.name })}
+      accessibilityHint={t('playAlong.chartHint')}
+      aria-selected={isCurrent}
+      onPress={() => previewChord(chordIndex)}
+      style={[styles.cell, isCurrent && { backgroundColor: colors.text }]}
+    >
+      <Text
+        variant="label"
+        color={isCurrent ? 'invertedText' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
+      >
+        {chord.name}
+      </Text>
+      <Text
+        variant="caption"
+        color={isCurrent ? 'invertedText' : 'secondaryText'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.numeral}
+      >
+        {chord.numeral}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** The whole form, one block a bar. Pressing a chord pauses and shows its shape. */
+export function ChordChart() {
+  const { colors } = useTheme();
+  const { contentWidth } = usePlayAlongLayout();
+  const resolved = usePlayAlong((state) => state.resolved);
+  const currentIndex = useDisplayedChordIndex();
+  const rows = listChartRows(listChartBars(resolved), Math.floor(contentWidth / MIN_CELL_WIDTH));
+
+  return (
+    <View style={styles.chart}>
+      {rows.map((bars, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {bars.map(({ barIndex, chordIndexes }) => (
+            <View
+              key={barIndex}
+              style={[styles.bar, { flex: chordIndexes.length, backgroundColor: colors.fill }]}
+            >
+              {chordIndexes.map((chordIndex) => (
+                <ChartCell
+                  key={chordIndex}
+                  chord={resolved.chords[chordIndex]!}
+                  chordIndex={chordIndex}
+                  barIndex={barIndex}
+                  isCurrent={chordIndex === currentIndex}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.tiny },
+  row: { flexDirection: 'row', gap: spacing.tiny },
+  bar: { flexDirection: 'row', borderRadius: CELL_RADIUS },
+  cell: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CELL_RADIUS,
+  },
+  numeral: { fontSize: 11, lineHeight: 14 },
+});
