@@ -18,7 +18,7 @@ const inviteSchema = z.object({
   expiresAt: z.number().nullable(),
   grantsCredits: z.int(),
 });
-export type Invite = z.infer<typeof inviteSchema>;
+type Invite = z.infer<typeof inviteSchema>;
 
 export function getInviteReference(firestore: Firestore, code: string) {
   return firestore.collection(paths.inviteCodes).doc(code);

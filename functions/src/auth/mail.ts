@@ -1,7 +1,7 @@
 import { LOGIN_CODE_LIFETIME_MINUTES } from '@fretside/core';
 import { createTransport } from 'nodemailer';
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

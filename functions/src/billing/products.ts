@@ -12,7 +12,7 @@ export const PRODUCT_CATALOG: ProductCatalog = {
   ],
 };
 
-export type ProductKind = 'plan' | 'pack';
+type ProductKind = 'plan' | 'pack';
 
 export function getProduct(productId: string): { kind: ProductKind; credits: number } {
   const plan = PRODUCT_CATALOG.plans.find(({ id }) => id === productId);

@@ -14,7 +14,7 @@ const entitlementDocumentSchema = entitlementSchema.extend({
 });
 
 /** What a purchase does to one account, within one transaction. `grantId` marks a new payment. */
-export interface Subscriber {
+interface Subscriber {
   applyPlan(record: PurchaseRecord, willRenew: boolean, grantId: string | null): void;
   grantPack(record: PurchaseRecord, grantId: string): void;
   revokePack(record: PurchaseRecord): void;

@@ -6,7 +6,7 @@ import { parseDocument, toDocumentData } from '../runtime/documents';
 import { paths } from '../runtime/paths';
 import type { ServerContext } from '../runtime/serverContext';
 
-export type Bucket = keyof CreditBalance;
+type Bucket = keyof CreditBalance;
 
 /** In spending order. */
 export const BUCKETS: readonly Bucket[] = ['monthly', 'invite', 'topup'];
@@ -14,7 +14,7 @@ export const BUCKETS: readonly Bucket[] = ['monthly', 'invite', 'topup'];
 export const EMPTY_BALANCE: CreditBalance = { monthly: 0, invite: 0, topup: 0 };
 
 /** `users/{uid}/creditLedger/{id}`, which also has `createdAt`. */
-export interface LedgerEntry {
+interface LedgerEntry {
   bucket: Bucket;
   delta: number;
   reason:

@@ -48,12 +48,12 @@ export interface Reservation {
   attempt: number;
 }
 
-export type ReserveResult =
+type ReserveResult =
   | { state: 'reserved'; reservation: Reservation }
   | { state: 'settled'; storedResult: unknown; balance: CreditBalance };
 
 /** The rate limit that a refunded turn counts against. */
-export type RefundCause = Extract<RateLimitName, 'failedTurn' | 'unchargedTurn' | 'voiceCommand'>;
+type RefundCause = Extract<RateLimitName, 'failedTurn' | 'unchargedTurn' | 'voiceCommand'>;
 
 /** Only a recording can end uncharged, so typing still works when those limits are reached. */
 const RATE_LIMITS_BY_INPUT_MODE: Record<TurnRequest['inputMode'], RateLimitName[]> = {

@@ -45,7 +45,7 @@ const MAX_WINDOW_MS = DAY_MS;
 /** `rateLimits/{subjectId}`: recent event times in epoch milliseconds, ascending, by limit name. */
 const rateLimitDocumentSchema = z.object({ events: z.record(z.string(), z.array(z.number())) });
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Throws `rate_limited`, with the time to wait, if one more event would exceed the limit. */
   assertAvailable(name: RateLimitName): void;
   /** Writes one event in the transaction. */

@@ -11,7 +11,7 @@ import { createTestContext, getOutcome } from '../../../../test/support/serverCo
 import { runTurn, startTurn } from '../../../../test/support/serverTurns';
 import { deleteAccount } from '../../account/deleteAccount';
 import { purgeDeletedAccounts } from '../../account/purge';
-import { RESERVATION_LIFETIME_MS } from '../../credits/turns';
+import { refundTurn, RESERVATION_LIFETIME_MS } from '../../credits/turns';
 import { DAY_MS, HOUR_MS } from '../../runtime/durations';
 import { paths } from '../../runtime/paths';
 
@@ -70,6 +70,15 @@ describe("a plan's life", () => {
     expect(await listLedgerEntries(context, uid)).toContainEqual(
       expect.objectContaining({ reason: 'monthly_expiry', delta: -299 }),
     );
+  });
+
+  it('expires a monthly credit that is refunded after the renewal', async () => {
+    const { uid, receipt } = await createCustomer();
+    const reservation = await startTurn(context, uid);
+    renewPlan(receipt);
+    await refreshPlan(uid);
+    await refundTurn(context, reservation, 'failedTurn');
+    await expectPlan(uid, { status: 'active' }, { monthly: 300 });
   });
 
   it('keeps its credits without a grant during grace, and grants when the payment recovers', async () => {

@@ -11,7 +11,7 @@ export const APP_STORE_URLS = {
   sandboxUrl: 'https://api.storekit-sandbox.apple.com',
 };
 
-export interface AppStoreConfig {
+interface AppStoreConfig {
   productionUrl: string;
   sandboxUrl: string;
   bundleId: string;

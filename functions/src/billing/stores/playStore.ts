@@ -9,7 +9,7 @@ import type { StoreClient, StorePurchase } from './types';
 export const PLAY_STORE_URL = 'https://androidpublisher.googleapis.com';
 export const PLAY_STORE_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
-export interface PlayStoreConfig {
+interface PlayStoreConfig {
   baseUrl: string;
   /** Part of every request path, so another app's token is never found. */
   packageName: string;

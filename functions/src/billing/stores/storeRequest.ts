@@ -3,7 +3,7 @@ import type * as z from 'zod';
 
 const REQUEST_TIMEOUT_MS = 7000;
 
-export interface StoreResponse {
+interface StoreResponse {
   status: number;
   /** Null if the body is not JSON. */
   body: unknown;
