@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { enterText, pressControl } from './interactions';
 
@@ -37,19 +37,17 @@ export function interceptNextRequest({ network }, isMatch, handleRequest) {
 
 export const rejectRequest = () => Promise.reject(new TypeError('Network request failed'));
 
-// The app keeps rendering while these wait for the backend, so they run inside `act`.
-
 export function listStoredConversations({ backend, account }) {
-  return act(() => backend.listConversations(account.uid));
+  return backend.listConversations(account.uid);
 }
 
 /** Returns the first page of every conversation, newest first. */
 export async function listStoredMessages(app) {
   const conversations = await listStoredConversations(app);
   const readPage = ({ id }) => app.backend.listMessages(app.account.uid, id);
-  return (await act(() => Promise.all(conversations.map(readPage)))).flat();
+  return (await Promise.all(conversations.map(readPage))).flat();
 }
 
 export function listStoredMemoryItems({ backend, account }) {
-  return act(() => backend.listMemoryItems(account.uid));
+  return backend.listMemoryItems(account.uid);
 }

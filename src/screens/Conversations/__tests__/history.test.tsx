@@ -2,8 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { setLogLevel } from 'firebase/firestore/lite';
-
 import { CONVERSATION_PAGE_SIZE, MESSAGE_PAGE_SIZE } from '@/services/backend/historyRepository';
 import { eraseOtherAccountCopies } from '@/stores/accountCopy';
 
@@ -23,9 +21,6 @@ import {
 const FIRST_TITLE = 'Question 1 of conversation 1';
 const SECOND_TITLE = 'Question 1 of conversation 2';
 const NETWORK_ERROR = /Can’t reach Fretside/;
-
-// The SDK logs each request that these tests make fail.
-setLogLevel('silent');
 
 const isWriteUrl = (url) => url.includes(':commit');
 
@@ -186,7 +181,9 @@ describe('offline', () => {
   test('without a copy of the account the tab shows an error, and recovers by itself', async () => {
     await renderHistory();
     await waitForBalance(10);
-    await act(() => eraseOtherAccountCopies(null));
+    // Offline, the running app cannot write the copy again.
+    await renderApp({ isOnline: false });
+    await eraseOtherAccountCopies(null);
 
     const app = await renderApp({ isOnline: false });
     await screen.findByText('Couldn’t load your account');
