@@ -8,11 +8,18 @@ const { ports } = TEST_PROFILE;
 const sendRequest = globalThis.fetch;
 
 /** Calls a dev-only function of the test backend. */
-async function callDevFunction<Result>(name: string, data: object): Promise<Result> {
+async function callDevFunction<Result>(
+  name: string,
+  data: object,
+  idToken?: string,
+): Promise<Result> {
   const url = `http://127.0.0.1:${ports.functions}/${DEMO_PROJECT_ID}/us-central1/${name}`;
   const response = await sendRequest(url, {
     method: 'POST',
-    headers: { 'content-type': 'application/json' },
+    headers: {
+      'content-type': 'application/json',
+      ...(idToken && { authorization: `Bearer ${idToken}` }),
+    },
     body: JSON.stringify({ data }),
   });
   if (!response.ok)
@@ -33,6 +40,11 @@ export function createTestAccount(options: AccountSeed): Promise<TestAccount> {
 
 export async function createTestInvite(state: 'valid' | 'expired' | 'used_up'): Promise<string> {
   return (await callDevFunction<{ code: string }>('createTestInvite', { state })).code;
+}
+
+/** Sets what the stand-in transcriber returns for that user's next recordings. */
+export async function queueTestTranscripts(idToken: string, transcripts: string[]): Promise<void> {
+  await callDevFunction('queueTestTranscripts', { transcripts }, idToken);
 }
 
 /** Returns the sign-in code in the latest mail to `recipient`, or null if none arrived. */

@@ -1,4 +1,9 @@
-import { DEFAULT_PREFERENCES, type Preferences, preferencesSchema } from '@fretside/core';
+import {
+  DEFAULT_PREFERENCES,
+  type Preferences,
+  preferencesSchema,
+  type SpellingOptions,
+} from '@fretside/core';
 import * as z from 'zod';
 
 import { createDeviceStore } from './deviceStore';
@@ -24,4 +29,9 @@ export const usePreferencesStore = createAppStoreHook(createPreferencesStore);
 
 export function usePreference(name: keyof Preferences): boolean {
   return usePreferencesStore((state) => state.value.preferences[name]);
+}
+
+/** Keeps the conventional names that the tutor writes (B♭m, C♯m), unless the user chose flats. */
+export function getTutorSpelling(preferFlats: boolean): SpellingOptions {
+  return preferFlats ? { preferFlats } : {};
 }

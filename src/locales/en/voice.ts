@@ -1,1 +1,16 @@
-export const voice = {} as const;
+export const voice = {
+  record: 'Ask by voice',
+  recordHint: 'Tap to start and again to send, or hold while you speak.',
+  send: 'Send recording',
+  cancel: 'Cancel recording',
+  starting: 'Getting ready…',
+  tapToSend: 'Recording. Tap the arrow to send.',
+  releaseToSend: 'Recording. Let go to send.',
+  sendsIn_one: 'Sends in {{count}} second',
+  sendsIn_other: 'Sends in {{count}} seconds',
+  noSpeech: 'Didn’t catch that',
+  microphoneFailed: 'Couldn’t use the microphone. A call or another app may have it.',
+  permissionTitle: 'Ask out loud',
+  typeInstead: 'Type instead',
+  stopSpeaking: 'Stop speaking',
+} as const;

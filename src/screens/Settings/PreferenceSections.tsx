@@ -1,4 +1,3 @@
-import type { Preferences } from '@fretside/core';
 import { useNavigation } from '@react-navigation/native';
 import Brain from 'lucide-react-native/icons/brain';
 import Hand from 'lucide-react-native/icons/hand';
@@ -10,8 +9,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useChangePreferences } from '@/hooks/useChangePreferences';
 import { usePreferencesStore } from '@/stores/preferencesStore';
-import { createPreferencesSync } from '@/stores/preferencesSync';
 import { useSessionStore } from '@/stores/sessionStore';
 
 export function PreferenceSections() {
@@ -19,15 +18,7 @@ export function PreferenceSections() {
   const navigation = useNavigation();
   const account = useSessionStore((state) => state.account);
   const preferences = usePreferencesStore((state) => state.value.preferences);
-  const updateValue = usePreferencesStore((state) => state.updateValue);
-
-  function changePreferences(changes: Partial<Preferences>) {
-    updateValue((value) => ({
-      preferences: { ...value.preferences, ...changes },
-      unsyncedUserId: account?.userId ?? null,
-    }));
-    account?.getInstance(createPreferencesSync).queueUpload();
-  }
+  const changePreferences = useChangePreferences();
 
   return (
     <>

@@ -7,12 +7,15 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/stores/connectivityStore';
 import { selectIsSending, useChatStore } from '@/stores/tutor/chatStore';
+import { useIsRecording } from '@/stores/tutor/recordingStore';
 import { useTutorDraftStore } from '@/stores/tutorDraftStore';
 import { fontFamilies, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
 import { COMPOSER_BUTTON_SIZE, SendButton } from './SendButton';
 import { useTurnActions } from './useTurnActions';
+import { MicrophoneButton } from './voice/MicrophoneButton';
+import { RecordingBar } from './voice/RecordingBar';
 
 const COUNTER_START_LENGTH = MAX_MESSAGE_LENGTH * 0.9;
 /** Of the window's height. It leaves room for the keyboard and the header on the smallest phone. */
@@ -57,6 +60,7 @@ export function Composer() {
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const isSending = useChatStore(selectIsSending);
+  const isRecording = useIsRecording();
   const draft = useChatStore((state) => state.draft);
   const setDraft = useChatStore((state) => state.setDraft);
   const { sendText } = useTurnActions();
@@ -75,30 +79,38 @@ export function Composer() {
     <View style={styles.composer}>
       {text.length >= COUNTER_START_LENGTH && <LengthCounter length={text.length} />}
       <View style={styles.row}>
-        {/* It has no `maxLength`, which would cut pasted text without a word. */}
-        <TextInput
-          aria-label={t('chat.composer.label')}
-          placeholder={t(`chat.composer.${isOnline ? 'placeholder' : 'offlinePlaceholder'}`)}
-          placeholderTextColor={colors.secondaryText}
-          value={draft}
-          onChangeText={setDraft}
-          onSubmitEditing={sendDraft}
-          multiline
-          submitBehavior="submit"
-          returnKeyType="send"
-          enablesReturnKeyAutomatically
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[
-            styles.input,
-            {
-              maxHeight: draft === '' ? singleLineHeight : windowHeight * MAX_INPUT_HEIGHT_RATIO,
-              color: colors.text,
-              backgroundColor: colors.fill,
-            },
-          ]}
-        />
-        <SendButton isDisabled={!isValid || !isOnline || isSending} onPress={sendDraft} />
+        {isRecording ? (
+          <RecordingBar />
+        ) : (
+          // It has no `maxLength`, which would cut pasted text without a word.
+          <TextInput
+            aria-label={t('chat.composer.label')}
+            placeholder={t(`chat.composer.${isOnline ? 'placeholder' : 'offlinePlaceholder'}`)}
+            placeholderTextColor={colors.secondaryText}
+            value={draft}
+            onChangeText={setDraft}
+            onSubmitEditing={sendDraft}
+            multiline
+            submitBehavior="submit"
+            returnKeyType="send"
+            enablesReturnKeyAutomatically
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[
+              styles.input,
+              {
+                maxHeight: draft === '' ? singleLineHeight : windowHeight * MAX_INPUT_HEIGHT_RATIO,
+                color: colors.text,
+                backgroundColor: colors.fill,
+              },
+            ]}
+          />
+        )}
+        {isRecording || text === '' ? (
+          <MicrophoneButton />
+        ) : (
+          <SendButton isDisabled={!isValid || !isOnline || isSending} onPress={sendDraft} />
+        )}
       </View>
     </View>
   );

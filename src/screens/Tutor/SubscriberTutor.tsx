@@ -18,6 +18,8 @@ import { Conversation } from './Conversation';
 import { FollowUpChips } from './FollowUpChips';
 import { HistoryButton } from './HistoryButton';
 import { Starters } from './Starters';
+import { PermissionSheet } from './voice/PermissionSheet';
+import { VoiceRow } from './voice/VoiceRow';
 
 function GraceNotice() {
   const { t } = useTranslation();
@@ -75,8 +77,11 @@ export function SubscriberTutor({ isInGrace }: { isInGrace: boolean }) {
           />
         )}
       </View>
-      {conversationId !== null && <FollowUpChips conversationId={conversationId} />}
+      <VoiceRow>
+        {conversationId !== null && <FollowUpChips conversationId={conversationId} />}
+      </VoiceRow>
       <Composer />
+      <PermissionSheet />
     </Screen>
   );
 }
