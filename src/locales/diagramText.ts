@@ -11,6 +11,7 @@ import { i18n } from './i18n';
 
 const { t } = i18n;
 const SEPARATOR = ' · ';
+const STRING_KEYS = ['lowE', 'a', 'd', 'g', 'b', 'highE'] as const;
 const MAX_TITLE_NOTE_COUNT = 4;
 /** More notes than this fit a card's footer only without separators. */
 const MAX_SEPARATED_NOTE_COUNT = 5;
@@ -140,7 +141,7 @@ export function getDiagramSummary(diagram: ResolvedDiagram): string {
 
 /** Names a string and fret for a screen reader; `fret` may be `MUTED_FRET`. */
 export function describePosition({ stringIndex, fret }: { stringIndex: number; fret: number }) {
-  const string = t('diagrams.spoken.strings', { returnObjects: true })[stringIndex]!;
+  const string = t(`diagrams.spoken.strings.${STRING_KEYS[stringIndex]!}`);
   if (fret === MUTED_FRET) return t('diagrams.spoken.muted', { string });
   return t(fret === 0 ? 'diagrams.spoken.open' : 'diagrams.spoken.fretted', { string, fret });
 }
@@ -156,6 +157,7 @@ function listNeckSentences(diagram: ResolvedNeckDiagram): string[] {
     if (diagram.type === 'note_map') return [notesText];
     return [notesText, t('diagrams.spoken.root', { root: diagram.rootName })];
   }
+  if (diagram.playback.style === 'sequence') return diagram.markers.map(describePosition);
   return diagram.frets.map((fret, stringIndex) => {
     const position = describePosition({ stringIndex, fret });
     const finger = diagram.markers.find((marker) => marker.stringIndex === stringIndex)?.finger;

@@ -35,7 +35,7 @@ function getTitleVariant({ length }: string) {
   return length <= MAX_SECTION_LENGTH ? 'section' : 'title';
 }
 
-/** A tutor's diagram. Cards of one width have the same height for every type. */
+/** A tutor's diagram. Cards of one width draw every type at the same size. */
 export const DiagramCard = memo(function DiagramCard({ spec, width }: DiagramCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -65,13 +65,7 @@ export const DiagramCard = memo(function DiagramCard({ spec, width }: DiagramCar
     <Card testID="diagram-card" style={[styles.card, { width: cardWidth }]}>
       <View style={styles.header}>
         <View style={styles.texts}>
-          <Text
-            variant={getTitleVariant(title)}
-            role="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
-          >
+          <Text variant={getTitleVariant(title)} role="heading" numberOfLines={2}>
             {title}
           </Text>
           <Text

@@ -29,6 +29,7 @@ export function FullscreenTitle({ diagram }: { diagram: ResolvedDiagram }) {
       <Text
         variant={isStacked ? 'caption' : 'body'}
         color="secondaryText"
+        style={styles.caption}
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
       >
@@ -40,5 +41,6 @@ export function FullscreenTitle({ diagram }: { diagram: ResolvedDiagram }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
+  caption: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.medium },
 });

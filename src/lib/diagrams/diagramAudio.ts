@@ -45,7 +45,8 @@ export function renderDiagram(diagram: ResolvedDiagram, options: ClipOptions = {
   if (diagram.kind === 'neck') {
     const midis = listPlayedMarkers(diagram).map(({ midi }) => midi);
     if (diagram.playback.style === 'strum') return renderStrum(midis, options);
-    const steps = midis.map((midi) => ({ midiNotes: [midi], durationSeconds: NOTE_SECONDS }));
+    const durationSeconds = diagram.playback.noteSeconds ?? NOTE_SECONDS;
+    const steps = midis.map((midi) => ({ midiNotes: [midi], durationSeconds }));
     return renderNoteSequence(steps, options);
   }
   const bpm = options.isSlow ? Math.round(diagram.bpm * SLOW_TEMPO_FACTOR) : diagram.bpm;

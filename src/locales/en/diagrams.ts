@@ -66,7 +66,7 @@ export const diagrams = {
   strokes: { down: 'down', up: 'up', rest: 'miss' },
 
   spoken: {
-    strings: ['Low E', 'A', 'D', 'G', 'B', 'High E'],
+    strings: { lowE: 'Low E', a: 'A', d: 'D', g: 'G', b: 'B', highE: 'High E' },
     fretted: '{{string}} string, fret {{fret}}',
     open: '{{string}} string, open',
     muted: '{{string}} string, muted',

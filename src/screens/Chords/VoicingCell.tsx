@@ -23,6 +23,10 @@ interface VoicingCellProps {
   width: number;
 }
 
+function allowBreakBeforeBracket(name: string): string {
+  return name.replace('(', '\u200B(');
+}
+
 export const VoicingCell = memo(function VoicingCell({
   voicing,
   preferFlats,
@@ -44,7 +48,7 @@ export const VoicingCell = memo(function VoicingCell({
               numberOfLines={2}
               maxFontSizeMultiplier={1.15}
             >
-              {diagram.name}
+              {allowBreakBeforeBracket(diagram.name)}
             </Text>
           </View>
           <DiagramView

@@ -48,11 +48,11 @@ export function ToolTile({ route, caption, children }: ToolTileProps) {
 const styles = StyleSheet.create({
   // Two fit a row, and the ninth grows to the full width.
   tile: { flexGrow: 1, flexBasis: '40%' },
-  card: { flexGrow: 1, paddingBottom: spacing.medium, borderRadius: radii.tile },
+  card: { flexGrow: 1, paddingVertical: spacing.medium, borderRadius: radii.tile },
   drawing: {
     minHeight: DRAWING_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: spacing.small,
+    marginBottom: 6,
   },
 });

@@ -9,7 +9,7 @@ import { getPolarPoint } from '@/lib/diagrams/svgPaths';
 import { accentColors, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-export const DRAWING_HEIGHT = 64;
+export const DRAWING_HEIGHT = 58;
 
 const TUNER_TICK_OFFSETS = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5];
 const WAVE_BAR_HEIGHTS = [10, 22, 14, 36, 28, 46, 40, 34, 44, 24, 30, 9, 13];
@@ -17,7 +17,7 @@ const WAVE_BAR_HEIGHTS = [10, 22, 14, 36, 28, 46, 40, 34, 44, 24, 30, 9, 13];
 export function TunerDrawing() {
   const { colors } = useTheme();
   return (
-    <Svg width={132} height={DRAWING_HEIGHT} viewBox="-66 -70 132 64">
+    <Svg width={120} height={DRAWING_HEIGHT} viewBox="-66 -70 132 64">
       {TUNER_TICK_OFFSETS.map((offset) => {
         const start = getPolarPoint(offset === 0 ? 54 : 57, offset / 30);
         const end = getPolarPoint(68, offset / 30);

@@ -5,6 +5,7 @@ import { SafetyNotice } from '@/components/SafetyNotice';
 import { useToolDimensions } from '@/components/ToolScreen/layout';
 import { Screen } from '@/components/ui/Screen';
 import { getMeter } from '@/lib/audio/meter';
+import { useEarHistoryStore } from '@/stores/earHistoryStore';
 import { useMetronomeSettings } from '@/stores/metronomeStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useSelectedTuning } from '@/stores/tuningsStore';
@@ -47,6 +48,7 @@ export function ToolsScreen() {
   const { bpm, timeSignature } = useMetronomeSettings();
   const isVisitor = useSessionStore((state) => state.account === null);
   const tuning = useSelectedTuning();
+  const bestStreak = useEarHistoryStore((state) => state.value.bestStreak);
   const neckWidth = Math.min((contentWidth - spacing.medium) / 2 - TILE_INSET, MAX_NECK_WIDTH);
 
   return (
@@ -70,7 +72,14 @@ export function ToolsScreen() {
         <ToolTile route="Identifier" caption={t('tools.captions.Identifier')}>
           <IdentifierDrawing />
         </ToolTile>
-        <ToolTile route="EarTraining" caption={t('tools.captions.EarTraining')}>
+        <ToolTile
+          route="EarTraining"
+          caption={
+            bestStreak > 0
+              ? t('earTraining.tileCaption', { count: bestStreak })
+              : t('tools.captions.EarTraining')
+          }
+        >
           <EarTrainingDrawing />
         </ToolTile>
         <ToolTile route="Circle" caption={t('tools.captions.Circle')}>
