@@ -2,6 +2,8 @@ import type { DiagramSpec, DiagramType } from '@fretside/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Exercise } from '@/lib/earTraining/levels';
+
 /** A tool opens on its defaults, or on the diagram of a tutor card. */
 type ToolParams<Type extends DiagramType> =
   | { spec: Extract<DiagramSpec, { type: Type }> }
@@ -33,7 +35,7 @@ export type RootStackParamList = {
   Circle: ToolParams<'circle_of_fifths'>;
   NoteMap: ToolParams<'note_map'>;
   EarTraining: undefined;
-  EarRound: undefined;
+  EarRound: Exercise;
   /** `root`, an ASCII note name, transposes the progression. */
   PlayAlong: { progressionId: string; root?: string };
 };

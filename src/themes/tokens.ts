@@ -16,6 +16,7 @@ const lightColors = {
   backdrop: '#000000',
   rootText: '#c81472',
   toneText: '#0b756c',
+  earTrainingFill: '#f5f2ff',
   earTrainingText: '#6d3fe0',
   successText: '#177a35',
   warningText: '#ad4f08',
@@ -40,6 +41,7 @@ const darkColors: ThemeColors = {
   backdrop: '#000000',
   rootText: '#ff69b6',
   toneText: '#40e0d0',
+  earTrainingFill: '#1e1833',
   earTrainingText: '#a78bfa',
   successText: '#34c759',
   warningText: '#ff9500',
@@ -61,7 +63,7 @@ export const accentColors = {
 };
 
 /** How strongly a cover's colour tints the page behind the play-along. */
-export const coverTintOpacities = { light: 0.5, dark: 0.45 };
+export const coverTintOpacities = { light: 0.45, dark: 0.44 };
 
 /** Each weight is its own family, because Android does not select a bundled font by `fontWeight`. */
 export const fontFamilies = {

@@ -1,9 +1,53 @@
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function EarTrainingScreen() {
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useStopDiagramOnBlur } from '@/hooks/useDiagramPlayback';
+import { EXERCISE_TYPES } from '@/lib/earTraining/answers';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useEarHistoryStore } from '@/stores/earHistoryStore';
+import { spacing } from '@/themes/tokens';
+
+import { ExerciseCard } from './ExerciseCard';
+import { Overview } from './Overview';
+import { RecentRounds } from './RecentRounds';
+import { WeakSpots } from './WeakSpots';
+
+export function EarTrainingScreen({ navigation }: RootScreenProps<'EarTraining'>) {
+  const { t } = useTranslation();
+  const history = useEarHistoryStore((state) => state.value);
+  const isLoaded = useEarHistoryStore((state) => state.isLoaded);
+  useStopDiagramOnBlur();
+
   return (
-    <Screen header="back" title="EarTraining">
-      {null}
+    <Screen header="back" title={t('earTraining.title')} contentStyle={styles.content}>
+      {isLoaded ? (
+        <View style={styles.cards}>
+          <Overview history={history} />
+          {EXERCISE_TYPES.map((type) => (
+            <ExerciseCard
+              key={type}
+              type={type}
+              history={history}
+              onStart={(exercise) => navigation.navigate('EarRound', exercise)}
+            />
+          ))}
+        </View>
+      ) : (
+        <LoadingState />
+      )}
+      {history.sessions.length > 0 && (
+        <>
+          <WeakSpots sessions={history.sessions} />
+          <RecentRounds sessions={history.sessions} />
+        </>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.section },
+  cards: { gap: spacing.medium },
+});

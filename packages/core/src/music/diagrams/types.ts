@@ -42,6 +42,8 @@ export interface NeckPlayback {
   style: 'strum' | 'sequence';
   /** Indexes into `markers`, in playing order. A strum runs from the lowest string. */
   markerIndexes: number[];
+  /** Replaces the default length of each note of a sequence. */
+  noteSeconds?: number;
 }
 
 /** All that is needed to draw and play a neck. */

@@ -56,7 +56,11 @@ function createChordReading(
   return { kind: 'chord', name, root, quality, slashBass, omittedDegrees, tones: soundingTones };
 }
 
-function createIntervalReading(midis: readonly number[], options: SpellingOptions): ChordReading {
+/** Names and spells two pitch classes, from the lowest of `midis`. */
+export function createIntervalReading(
+  midis: readonly number[],
+  options: SpellingOptions,
+): ChordReading {
   const root = getPitchClass(Math.min(...midis));
   const semitones = Math.max(...midis.map((midi) => getPitchClass(midi - root)));
   const [interval, intervalName] = INTERVALS[semitones]!;
