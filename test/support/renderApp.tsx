@@ -75,12 +75,13 @@ export async function renderApp({ account, isOnline = true, billing = createFake
   // Real responses and timers update the app between the steps of a test, outside any `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
+  const testAccount = account && (await createTestAccount(account));
   const connectivity = createFakeConnectivity();
   connectivity.setOnline(isOnline);
   const network = interceptNetwork(connectivity);
   const clients = createEmulatorClients('127.0.0.1', TEST_PROFILE, createPersistentAuth);
+  closeRunningApp = () => deleteApp(clients.auth.app);
   const backend = createFirebaseBackend(clients);
-  const testAccount = account && (await createTestAccount(account));
   if (testAccount) await backend.signInWithToken(testAccount.customToken);
 
   const audio = createFakeAudioServices();

@@ -22,7 +22,7 @@ export const common = {
   retryInHours_other: 'Try again in {{count}} hours.',
   saveFailed: 'Couldn’t save that on this phone. Free up some space and try again.',
   linkFailed: 'Couldn’t open that page. Try again.',
-  safetyNotice: 'Fretside doesn’t replace a human teacher. If playing hurts, stop.',
+  safetyNotice: 'Fretside doesn’t replace a human teacher.\nIf playing hurts, stop.',
   crashTitle: 'A string snapped',
   crashMessage: 'Something went wrong on this screen. Your conversations and settings are safe.',
   tabs: { Tutor: 'Tutor', Tools: 'Tools', Progressions: 'Progressions', Settings: 'Settings' },
