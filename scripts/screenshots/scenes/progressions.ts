@@ -40,6 +40,9 @@ export const scenes: Scene[] = [
       await press('Pause');
       await capture('play-along-paused', { isMainScreen: true });
 
+      await press('Cold Kettle Morning');
+      await capture('play-along-twelve-bar', { isMainScreen: true });
+
       await press('Umbrella Left at the Bar');
       await press('Key: D');
       await press('E');
@@ -54,6 +57,12 @@ export const scenes: Scene[] = [
       await press('Play');
       await waitForText('Get ready');
       await capture('play-along-count-in');
+
+      await press('Pause');
+      await page.evaluate('HTMLMediaElement.prototype.play = () => Promise.reject(new Error())');
+      await press('Play');
+      await waitForText(/Couldn’t play that/);
+      await capture('play-along-failed', { isMainScreen: true });
     },
   },
 ];

@@ -4,7 +4,7 @@ import { getMeter } from '@/lib/audio/meter';
 
 const BARS_PER_PHRASE = 4;
 
-export interface ChartBar {
+interface ChartBar {
   barIndex: number;
   /** Indexes into the progression's chords. */
   chordIndexes: number[];
@@ -39,7 +39,7 @@ export function listChartRows(bars: readonly ChartBar[], maxChordsPerRow: number
   return rows;
 }
 
-export interface ChordChange {
+interface ChordChange {
   /** Null where the progression ends first. */
   chord: ProgressionChord | null;
   /** The bars until the change, the present one included. */

@@ -89,7 +89,7 @@ export function BeatCounter() {
 
 const styles = StyleSheet.create({
   counter: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  status: { width: 112 },
+  status: { minWidth: 112 },
   beats: { flex: 1, flexDirection: 'row', gap: spacing.tiny },
   beat: {
     flex: 1,

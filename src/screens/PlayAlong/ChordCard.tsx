@@ -10,13 +10,14 @@ import { sizes, spacing } from '@/themes/tokens';
 
 import { BeatCounter } from './BeatCounter';
 import { ChordNames } from './ChordNames';
-import { usePlayAlongLayout } from './layout';
+import { useNeckHeight, usePlayAlongLayout } from './layout';
 import { useDisplayedChordIndex, usePlayAlong, usePlayAlongPosition } from './playAlongContext';
 
 const ACTIONS_WIDTH = 2 * (sizes.touchTarget + spacing.small);
 
 function CurrentChord() {
-  const { cardContentWidth, neckHeight } = usePlayAlongLayout();
+  const { cardContentWidth } = usePlayAlongLayout();
+  const neckHeight = useNeckHeight();
   const chordIndex = useDisplayedChordIndex();
   const chord = usePlayAlong((state) => state.resolved).chords[chordIndex]!;
   return (
@@ -51,14 +52,14 @@ function StrumCursor() {
 export function ChordCard() {
   return (
     <Card style={styles.card}>
-      <CurrentChord />
       <BeatCounter />
+      <CurrentChord />
       <StrumCursor />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingTop: 6, paddingBottom: spacing.small },
+  card: { gap: spacing.tiny, paddingTop: spacing.medium, paddingBottom: spacing.small },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
 });

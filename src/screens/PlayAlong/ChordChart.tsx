@@ -5,14 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { listChartBars, listChartRows } from '@/lib/playAlong/chart';
 import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-import { usePlayAlongLayout } from './layout';
+import { useChartRows } from './layout';
 import { useDisplayedChordIndex, usePlayAlong } from './playAlongContext';
 
-const MIN_CELL_WIDTH = 56;
 const CELL_RADIUS = 10;
 
 interface ChartCellProps {
@@ -65,10 +63,9 @@ const ChartCell = memo(function ChartCell({
 /** The whole form, one block a bar. Pressing a chord pauses and shows its shape. */
 export function ChordChart() {
   const { colors } = useTheme();
-  const { contentWidth } = usePlayAlongLayout();
   const resolved = usePlayAlong((state) => state.resolved);
   const currentIndex = useDisplayedChordIndex();
-  const rows = listChartRows(listChartBars(resolved), Math.floor(contentWidth / MIN_CELL_WIDTH));
+  const rows = useChartRows();
 
   return (
     <View style={styles.chart}>

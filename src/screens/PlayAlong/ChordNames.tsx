@@ -11,15 +11,24 @@ const MAX_FONT_SIZE = 50;
 const NEXT_FONT_RATIO = 0.54;
 /** The mean advance of a chord name's characters in Inter Bold, in ems. */
 const CHARACTER_WIDTH = 0.64;
+/** Below this width the caption leaves out the bars until the change. */
+const MIN_BAR_COUNT_WIDTH = 100;
+
+interface UpcomingChordProps {
+  chordIndex: number;
+  fontSize: number;
+  width: number;
+}
 
 /** The next chord, or the count while counting in. */
-function UpcomingChord({ chordIndex, fontSize }: { chordIndex: number; fontSize: number }) {
+function UpcomingChord({ chordIndex, fontSize, width }: UpcomingChordProps) {
   const { t } = useTranslation();
   const resolved = usePlayAlong((state) => state.resolved);
   const isLooping = usePlayAlong((state) => state.isLooping);
   const countInBeatIndex = useCountInBeatIndex();
   const { chord, barCount } = findNextChange(resolved, chordIndex, isLooping);
   const name = chord?.name ?? t('playAlong.end');
+  const caption = t('playAlong.next', { count: width < MIN_BAR_COUNT_WIDTH ? 1 : barCount });
   const isCountIn = countInBeatIndex !== null;
 
   return (
@@ -29,7 +38,7 @@ function UpcomingChord({ chordIndex, fontSize }: { chordIndex: number; fontSize:
       style={styles.upcoming}
     >
       <Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {isCountIn ? t('playAlong.countIn') : t('playAlong.next', { count: barCount })}
+        {isCountIn ? t('playAlong.countIn') : caption}
       </Text>
       <Text
         variant="headline"
@@ -67,7 +76,11 @@ export function ChordNames({ chordIndex, width }: { chordIndex: number; width: n
       >
         {name}
       </Text>
-      <UpcomingChord chordIndex={chordIndex} fontSize={Math.max(15, fontSize * NEXT_FONT_RATIO)} />
+      <UpcomingChord
+        chordIndex={chordIndex}
+        width={width - spacing.small - nameWidthEms * fontSize}
+        fontSize={Math.max(15, fontSize * NEXT_FONT_RATIO)}
+      />
     </View>
   );
 }

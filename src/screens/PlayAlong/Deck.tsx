@@ -93,6 +93,6 @@ export function Deck() {
 const styles = StyleSheet.create({
   deck: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  readout: { minWidth: 62, minHeight: sizes.touchTarget, alignItems: 'center' },
+  readout: { minWidth: 66, minHeight: sizes.touchTarget, alignItems: 'center' },
   bpm: { lineHeight: 30 },
 });

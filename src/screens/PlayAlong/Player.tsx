@@ -2,7 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useTransportState } from '@/hooks/useTransport';
 import { spacing } from '@/themes/tokens';
+import { useTheme } from '@/themes/useTheme';
 
 import { ChordCard } from './ChordCard';
 import { ChordChart } from './ChordChart';
@@ -22,19 +23,32 @@ import { ProgressionStrip } from './ProgressionStrip';
 import { SoundOptions } from './SoundOptions';
 import { Summary } from './Summary';
 
+function Footer() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const hasFailed = useTransportState(({ failedKind }) => failedKind === 'playAlong');
+  return (
+    <>
+      <View style={[styles.separator, { backgroundColor: colors.border }]} />
+      {hasFailed && <Notice tone="danger" text={t('playAlong.playbackFailed')} />}
+      <Deck />
+      <ProgressionStrip />
+    </>
+  );
+}
+
 export function Player() {
   const { t } = useTranslation();
   const { isNarrow, isShort } = usePlayAlongLayout();
   const stop = usePlayAlong((state) => state.stop);
   const restart = usePlayAlong((state) => state.restart);
-  const hasFailed = useTransportState(({ failedKind }) => failedKind === 'playAlong');
   useKeepAwake(useIsFocused());
   useFocusEffect(useCallback(() => stop, [stop]));
 
   return (
     <Screen
       header="down"
-      title={t('playAlong.title')}
+      title={isNarrow ? undefined : t('playAlong.title')}
       background={<CoverTint />}
       actions={
         <>
@@ -48,13 +62,7 @@ export function Player() {
         </>
       }
       contentStyle={isShort ? styles.shortContent : styles.content}
-      footer={
-        <>
-          {hasFailed && <Notice tone="danger" text={t('playAlong.playbackFailed')} />}
-          <Deck />
-          <ProgressionStrip />
-        </>
-      }
+      footer={<Footer />}
     >
       <Summary />
       <ChordCard />
@@ -68,5 +76,6 @@ export function Player() {
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingTop: spacing.tiny },
-  shortContent: { gap: spacing.small, paddingTop: 0 },
+  separator: { position: 'absolute', top: 0, left: 0, right: 0, height: 1 },
+  shortContent: { gap: spacing.small, paddingTop: spacing.tiny },
 });

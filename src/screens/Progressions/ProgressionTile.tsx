@@ -9,6 +9,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
+/** The no-break space keeps a wrapped line from starting with the dot. */
+const CHORD_SEPARATOR = '\u00a0· ';
+
 interface ProgressionTileProps {
   progression: Progression;
   coverSize: number;
@@ -55,7 +58,7 @@ export function ProgressionTile({ progression, coverSize, isWide }: ProgressionT
           {title}
         </Text>
         <Text variant="caption" color="secondaryText" numberOfLines={isWide ? 2 : 1}>
-          {chordNames.join(' · ')}
+          {chordNames.join(CHORD_SEPARATOR)}
         </Text>
         <View style={styles.details}>
           <DifficultyBars difficulty={difficulty} />

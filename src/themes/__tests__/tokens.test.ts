@@ -1,4 +1,4 @@
-import { accentColors, themeColors } from '../tokens';
+import { accentColors, coverTintOpacities, themeColors } from '../tokens';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -15,6 +15,18 @@ function getContrast(foreground, background) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+function blendColors(foreground, background, opacity) {
+  const channels = [1, 3, 5].map((offset) => {
+    const [front, back] = [foreground, background].map((color) =>
+      parseInt(color.slice(offset, offset + 2), 16),
+    );
+    return Math.round(front * opacity + back * (1 - opacity))
+      .toString(16)
+      .padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
 describe.each(['light', 'dark'])('the %s theme', (scheme) => {
   const colors = themeColors[scheme];
   const textRoles = Object.keys(colors).filter(
@@ -26,6 +38,13 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
     ['invertedText', 'dangerText'],
     ['text', 'raisedFill'],
   ];
+
+  test('text has a contrast of 4.5 on any cover tint', () => {
+    for (const extremeTint of ['#000000', '#ffffff']) {
+      const background = blendColors(extremeTint, colors.page, coverTintOpacities[scheme]);
+      expect(getContrast(colors.text, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    }
+  });
 
   test.each(rolePairs)('%s has a contrast of 4.5 on %s', (foreground, background) => {
     const contrast = getContrast(colors[foreground], colors[background]);
