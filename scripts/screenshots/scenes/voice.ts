@@ -103,7 +103,7 @@ export const scenes: Scene[] = [
 
       const request = holdNextTurn(page);
       await playSpeech(page, LONG_SPEECH_SECONDS);
-      await waitForText('Go on');
+      await waitForText('Hearing you');
       await capture('voice-loop-hearing');
       await stopInput(page);
       await waitForText(/^Thinking$/);

@@ -7,9 +7,9 @@ export const handsFree = {
     headline: 'Just ask.',
     hint: 'Prop up your phone and play. Your tutor ignores the guitar and answers your voice.',
     examplesTitle: 'Try asking',
-    examples: ['Is there an easier F?', 'What can I solo with in A minor?'],
-    commandsTitle: 'Then say, for free',
-    costs: 'A question uses {{voice}} credits. Only speech leaves your phone.',
+    examples: ['Is there an easier F?', 'What can I solo with in A?'],
+    commandsTitle: 'These are free',
+    costs: 'A question uses {{voice}} credits. Only speech is sent.',
   },
   say: 'Say',
   commands: {
@@ -24,13 +24,13 @@ export const handsFree = {
   statuses: {
     starting: { title: 'Getting ready', hint: 'Turning the microphone on.' },
     listening: { title: 'Listening', hint: 'Keep playing. Ask whenever you like.' },
-    hearing: { title: 'Go on', hint: 'Pause when you’ve finished.' },
+    hearing: { title: 'Hearing you', hint: 'Pause when you’ve finished.' },
     heard: { title: 'Heard you', hint: 'One moment.' },
     thinking: { title: 'Thinking', hint: 'Your answer is on its way.' },
     speaking: { title: 'Speaking', hint: 'Listening again right after this.' },
     playing: { title: 'Playing', hint: 'Listening again right after this.' },
   },
-  mutedHint: 'Voice replies are off, so answers appear as text.',
+  mutedHint: 'Voice replies are off. Read answers here.',
   notices: {
     turnFailed: 'That didn’t go through. Ask again.',
     noSpeech: 'Didn’t catch that. Ask again.',
@@ -44,7 +44,7 @@ export const handsFree = {
     requested: { title: 'Paused', message: 'The microphone is off.' },
     ignoredSpeech: {
       title: 'Paused',
-      message: 'That didn’t sound like it was for your tutor, so the microphone is off. No charge.',
+      message: 'That talk wasn’t for your tutor, so the microphone is off. No charge.',
     },
   },
   ends: {

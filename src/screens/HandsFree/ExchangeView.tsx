@@ -13,10 +13,11 @@ import { fontFamilies, sizes, spacing } from '@/themes/tokens';
 import { useIsCompact } from './useIsCompact';
 
 const MAX_DIAGRAM_WIDTH = 560;
-const MAX_HEIGHT_PER_WIDTH = 0.82;
+const MAX_HEIGHT_PER_WIDTH = 0.9;
 const MIN_DIAGRAM_HEIGHT = 176;
 /** The height of everything that shares the first screenful with the diagram. */
-const RESERVED_HEIGHTS = { regular: 480, compact: 360 };
+const RESERVED_HEIGHTS = { regular: 450, compact: 345 };
+const ANSWER_TEXT_HEIGHT = 90;
 
 const MAX_TITLE_SIZES = { regular: 64, compact: 44 };
 const MIN_TITLE_SIZE = 24;
@@ -24,12 +25,19 @@ const MIN_TITLE_SIZE = 24;
 const CHARACTER_WIDTH = 0.62;
 const ACTIONS_WIDTH = 2 * (sizes.touchTarget + spacing.small);
 
-function LargeCard({ card, caption }: { card: ResolvedDiagram; caption: string }) {
+interface LargeCardProps {
+  card: ResolvedDiagram;
+  caption: string;
+  hasTextBelow: boolean;
+}
+
+function LargeCard({ card, caption, hasTextBelow }: LargeCardProps) {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const density = useIsCompact() ? 'compact' : 'regular';
   const width = Math.min(window.width - 2 * spacing.gutter, MAX_DIAGRAM_WIDTH);
-  const availableHeight = window.height - insets.top - insets.bottom - RESERVED_HEIGHTS[density];
+  const reservedHeight = RESERVED_HEIGHTS[density] + (hasTextBelow ? ANSWER_TEXT_HEIGHT : 0);
+  const availableHeight = window.height - insets.top - insets.bottom - reservedHeight;
   const height = Math.max(
     MIN_DIAGRAM_HEIGHT,
     Math.min(availableHeight, width * MAX_HEIGHT_PER_WIDTH),
@@ -59,8 +67,15 @@ function LargeCard({ card, caption }: { card: ResolvedDiagram; caption: string }
   );
 }
 
-/** The last question, one card of its answer, and the answer's text. */
-export function ExchangeView({ exchange, cardIndex }: { exchange: Exchange; cardIndex: number }) {
+interface ExchangeViewProps {
+  exchange: Exchange;
+  cardIndex: number;
+  /** An answer that was heard leaves its text's space to the card. */
+  isSpoken: boolean;
+}
+
+/** The last question and one card of its answer. */
+export function ExchangeView({ exchange, cardIndex, isSpoken }: ExchangeViewProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { question, answerText, cards } = exchange;
@@ -78,8 +93,9 @@ export function ExchangeView({ exchange, cardIndex }: { exchange: Exchange; card
       <Text color="secondaryText" numberOfLines={isCompact && card ? 1 : 2}>
         {t('handsFree.question', { text: question })}
       </Text>
-      {card && <LargeCard card={card} caption={getCaption(card)} />}
-      <Text variant={card ? 'body' : 'headline'}>{answerText}</Text>
+      {card && <LargeCard card={card} caption={getCaption(card)} hasTextBelow={!isSpoken} />}
+      {card && !isSpoken && <Text>{answerText}</Text>}
+      {!card && <Text variant={isCompact ? 'section' : 'headline'}>{answerText}</Text>}
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import { TURN_COSTS } from '@fretside/core';
+import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -26,8 +28,11 @@ export function Introduction() {
           {t('handsFree.intro.examplesTitle')}
         </Text>
         {t('handsFree.intro.examples', { returnObjects: true }).map((text) => (
-          <View key={text} style={[styles.example, { backgroundColor: colors.fill }]}>
-            <Text variant="title">{t('handsFree.question', { text })}</Text>
+          <View key={text} style={[styles.example, { backgroundColor: colors.text }]}>
+            <Mic size={18} color={colors.invertedText} />
+            <Text variant="title" color="invertedText" style={styles.exampleText}>
+              {text}
+            </Text>
           </View>
         ))}
       </View>
@@ -35,32 +40,36 @@ export function Introduction() {
         <Text variant="label" color="secondaryText" role="heading">
           {t('handsFree.intro.commandsTitle')}
         </Text>
-        <View style={styles.commands}>
+        <Card style={styles.commands}>
           {COMMANDS.map((command) => (
-            <Text key={command} style={styles.command}>
+            <Text key={command} variant="label" style={styles.command}>
               {t('handsFree.question', { text: t(`handsFree.commands.${command}`) })}
             </Text>
           ))}
-        </View>
+        </Card>
+        <Text variant="caption" color="secondaryText">
+          {t('handsFree.intro.costs', TURN_COSTS)}
+        </Text>
       </View>
-      <Text variant="caption" color="secondaryText">
-        {t('handsFree.intro.costs', TURN_COSTS)}
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.section },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: 20 },
   section: { gap: spacing.small },
   example: {
     alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.medium,
     borderRadius: radii.tile,
     borderBottomLeftRadius: spacing.tiny,
     borderCurve: 'continuous',
   },
-  commands: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.small },
-  command: { minWidth: '50%', paddingRight: spacing.small },
+  exampleText: { flexShrink: 1 },
+  commands: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
+  command: { minWidth: '50%' },
 });

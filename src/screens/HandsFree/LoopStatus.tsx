@@ -11,7 +11,7 @@ import { Waveform } from '@/components/Waveform';
 import { useChangePreferences } from '@/hooks/useChangePreferences';
 import type { Notice } from '@/lib/handsFree/types';
 import { usePreference } from '@/stores/preferencesStore';
-import { sizes, spacing } from '@/themes/tokens';
+import { accentColors, sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
 import { useIsCompact } from './useIsCompact';
@@ -26,7 +26,7 @@ const WAVEFORMS = {
   heard: { mode: 'sweep', color: 'rootText' },
   thinking: { mode: 'sweep', color: 'secondaryText' },
   speaking: { mode: 'output', color: 'text' },
-  playing: { mode: 'output', color: 'warningText' },
+  playing: { mode: 'output', color: 'sounding' },
 } as const;
 
 interface LoopStatusProps {
@@ -55,7 +55,7 @@ export function LoopStatus({ status, notice, onPause, onSkip }: LoopStatusProps)
   }
 
   return (
-    <View>
+    <View style={!isCompact && styles.spacious}>
       <View style={styles.controls}>
         <IconButton
           icon={hasVoiceReplies ? Volume2 : VolumeX}
@@ -64,7 +64,7 @@ export function LoopStatus({ status, notice, onPause, onSkip }: LoopStatusProps)
         />
         <Waveform
           mode={mode}
-          color={colors[color]}
+          color={color === 'sounding' ? accentColors.sounding : colors[color]}
           width={Math.min(windowWidth - CONTROLS_WIDTH, MAX_WAVEFORM_WIDTH)}
           height={isCompact ? sizes.touchTarget : 68}
           barWidth={5}
@@ -92,5 +92,6 @@ export function LoopStatus({ status, notice, onPause, onSkip }: LoopStatusProps)
 }
 
 const styles = StyleSheet.create({
+  spacious: { gap: spacing.tiny, paddingTop: spacing.medium },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,15 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CreditBalancePill } from '@/components/CreditBalancePill';
+import { EdgeFades } from '@/components/EdgeFades';
 import { MicrophonePermissionPrompt } from '@/components/MicrophonePermissionPrompt';
 import { Screen } from '@/components/ui/Screen';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { isSessionActive } from '@/lib/handsFree/reducer';
 import { createAccountMachine } from '@/stores/handsFree/accountMachine';
+import { usePreference } from '@/stores/preferencesStore';
 import { useAccountScope } from '@/stores/scopeContext';
+import { spacing } from '@/themes/tokens';
 
 import { ExchangeView } from './ExchangeView';
 import { Footer } from './Footer';
@@ -26,8 +30,15 @@ export function HandsFreeScreen() {
     store,
     ({ phase }) => phase.type === 'ended' && phase.reason === 'permissionDenied',
   );
+  const hasSpeechFailed = useStore(store, ({ notice }) => notice === 'speechFailed');
+  const hasVoiceReplies = usePreference('voiceReplies');
+  const scrollView = useRef<ScrollView>(null);
   useKeepAwake(useStore(store, ({ phase }) => isSessionActive(phase)));
   useFocusEffect(machine.open);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [exchange]);
 
   const headerProps = {
     header: 'close',
@@ -47,8 +58,9 @@ export function HandsFreeScreen() {
   }
 
   return (
-    <Screen {...headerProps} footer={<Footer machine={machine} />}>
-      {exchange ? <ExchangeView exchange={exchange} cardIndex={cardIndex} /> : <Introduction />}
+    <Screen {...headerProps} layout="fill" footer={<Footer machine={machine} />}>
+<EdgeFades><ScrollView ref={scrollView} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      {exchange ? <ExchangeView exchange={exchange} cardIndex={cardIndex} isSpoken={hasVoiceReplies && !hasSpeechFailed} /> : <Introduction />}
     </Screen>
   );
 }

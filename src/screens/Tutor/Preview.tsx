@@ -6,7 +6,7 @@ import { DiagramCard } from '@/components/DiagramCard';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/themes/tokens';
 
-import { EdgeFades } from './EdgeFades';
+import { EdgeFades } from '@/components/EdgeFades';
 import { QuestionBubble } from './QuestionBubble';
 
 const EXAMPLE_SPEC: DiagramSpec = { type: 'chord_voicing', params: { voicingId: 'F_x-x-3-2-1-1' } };

@@ -13,7 +13,7 @@ import { useIsOnline } from '@/stores/connectivityStore';
 import { accentColors, radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-import { EdgeFades } from './EdgeFades';
+import { EdgeFades } from '@/components/EdgeFades';
 import { useTurnActions } from './useTurnActions';
 
 const STARTERS = [

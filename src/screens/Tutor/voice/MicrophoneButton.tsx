@@ -88,5 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: COMPOSER_BUTTON_SIZE / 2,
+    // The icon is replaced during a press, so it must not be the touch's target.
+    pointerEvents: 'box-only',
   },
 });

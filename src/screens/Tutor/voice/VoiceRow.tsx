@@ -1,5 +1,6 @@
 import { MAX_RECORDING_SECONDS } from '@fretside/core';
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { selectIsSending, useChatStore } from '@/stores/tutor/chatStore';
 import { useIsRecording, useRecordingStore } from '@/stores/tutor/recordingStore';
 import { useTutorSpeechStore } from '@/stores/tutor/tutorSpeechStore';
 import { sizes, spacing } from '@/themes/tokens';
+import { useTheme } from '@/themes/useTheme';
 
 const COUNTDOWN_SECONDS = 10;
 
@@ -79,6 +81,7 @@ function HandsFreeChip() {
 
 /** The row above the composer: `children`, then the voice controls. A recording replaces it all. */
 export function VoiceRow({ children }: { children: ReactNode }) {
+  const { page } = useTheme().colors;
   const isRecording = useIsRecording();
   return (
     <View style={styles.row}>
@@ -86,7 +89,15 @@ export function VoiceRow({ children }: { children: ReactNode }) {
         <RecordingHint />
       ) : (
         <>
-          <View style={styles.suggestions}>{children}</View>
+          <View style={styles.suggestions}>
+            {children}
+            <LinearGradient
+              colors={[`${page}00`, page]}
+              start={{ x: 0, y: 0 }}
+              end={{ x: 1, y: 0 }}
+              style={styles.fade}
+            />
+          </View>
           <StopSpeakingButton />
           <HandsFreeChip />
         </>
@@ -103,6 +114,14 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingRight: spacing.gutter,
   },
-  suggestions: { flex: 1 },
+  suggestions: { flex: 1, marginRight: -spacing.tiny },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: spacing.section,
+    pointerEvents: 'none',
+  },
   hint: { flex: 1, paddingLeft: spacing.gutter },
 });
