@@ -59,8 +59,27 @@ export function HandsFreeScreen() {
 
   return (
     <Screen {...headerProps} layout="fill" footer={<Footer machine={machine} />}>
-<EdgeFades><ScrollView ref={scrollView} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {exchange ? <ExchangeView exchange={exchange} cardIndex={cardIndex} isSpoken={hasVoiceReplies && !hasSpeechFailed} /> : <Introduction />}
+      <EdgeFades>
+        <ScrollView
+          ref={scrollView}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {exchange ? (
+            <ExchangeView
+              exchange={exchange}
+              cardIndex={cardIndex}
+              isSpoken={hasVoiceReplies && !hasSpeechFailed}
+            />
+          ) : (
+            <Introduction />
+          )}
+        </ScrollView>
+      </EdgeFades>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.small },
+});
