@@ -1,10 +1,15 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
+
+import { fontFamilies } from './tokens';
+
+const FONT_SOURCES: Record<string, number> = {
+  [fontFamilies.regular]: require('../../assets/fonts/Inter_400Regular.ttf'),
+  [fontFamilies.semibold]: require('../../assets/fonts/Inter_600SemiBold.ttf'),
+  [fontFamilies.bold]: require('../../assets/fonts/Inter_700Bold.ttf'),
+};
 
 /** Returns true once text can be drawn: in Inter, or in the system font if loading failed. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+  const [isLoaded, error] = useFonts(FONT_SOURCES);
   return isLoaded || error !== null;
 }

@@ -1,3 +1,4 @@
+import { acknowledgements } from './acknowledgements';
 import { chat } from './chat';
 import { chords } from './chords';
 import { circle } from './circle';
@@ -25,6 +26,7 @@ import { tuner } from './tuner';
 import { voice } from './voice';
 
 export const en = {
+  acknowledgements,
   chat,
   chords,
   circle,
