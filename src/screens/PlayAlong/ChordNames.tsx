@@ -9,10 +9,12 @@ import { useCountInBeatIndex, usePlayAlong } from './playAlongContext';
 
 const MAX_FONT_SIZE = 50;
 const NEXT_FONT_RATIO = 0.54;
-/** The mean advance of a chord name's characters in Inter Bold, in ems. */
-const CHARACTER_WIDTH = 0.64;
+/** A chord name's width in Inter Bold, in ems: a mean character, and extra for a wide "m". */
+const CHARACTER_WIDTH = 0.58;
+const EXTRA_NAME_WIDTH = 0.5;
+const MIN_CAPTION_WIDTH = 58;
 /** Below this width the caption leaves out the bars until the change. */
-const MIN_BAR_COUNT_WIDTH = 100;
+const MIN_BAR_COUNT_WIDTH = 96;
 
 interface UpcomingChordProps {
   chordIndex: number;
@@ -59,10 +61,13 @@ export function ChordNames({ chordIndex, width }: { chordIndex: number; width: n
   const { t } = useTranslation();
   const { chords } = usePlayAlong((state) => state.resolved);
   const { name } = chords[chordIndex]!;
-  const nameWidthEms = CHARACTER_WIDTH * Math.max(3, ...chords.map((chord) => chord.name.length));
+  const maxNameLength = Math.max(...chords.map((chord) => chord.name.length));
+  const nameWidthEms = CHARACTER_WIDTH * maxNameLength + EXTRA_NAME_WIDTH;
+  const textWidth = width - spacing.small;
   const fontSize = Math.min(
     MAX_FONT_SIZE,
-    (width - spacing.small) / (nameWidthEms * (1 + NEXT_FONT_RATIO)),
+    textWidth / (nameWidthEms * (1 + NEXT_FONT_RATIO)),
+    (textWidth - MIN_CAPTION_WIDTH) / nameWidthEms,
   );
 
   return (
@@ -78,7 +83,7 @@ export function ChordNames({ chordIndex, width }: { chordIndex: number; width: n
       </Text>
       <UpcomingChord
         chordIndex={chordIndex}
-        width={width - spacing.small - nameWidthEms * fontSize}
+        width={textWidth - nameWidthEms * fontSize}
         fontSize={Math.max(15, fontSize * NEXT_FONT_RATIO)}
       />
     </View>
