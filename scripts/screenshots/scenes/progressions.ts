@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
       await page.getByLabel('Slower').click({ delay: 1500 });
       await press('Play');
       await waitForText('Get ready');
-      await capture('play-along-count-in', { isMainScreen: true });
+      await capture('play-along-count-in');
 
       await press('Pause');
       await page.evaluate('HTMLMediaElement.prototype.play = () => Promise.reject(new Error())');
