@@ -8,12 +8,12 @@ export const acknowledgements = {
           name: 'Chord shapes',
           text: 'From chords-db, © 2016 David Rubert, checked and extended. MIT licence.',
         },
-        { name: 'Music theory', text: 'tonal, © 2015 danigb. MIT licence.' },
+        { name: 'Music theory', text: 'tonal, © 2015 danigb and © 2020 felixroos. MIT licence.' },
         {
           name: 'Typeface',
           text: 'Inter, © The Inter Project Authors, with sharp and flat signs added. SIL Open Font License 1.1.',
         },
-        { name: 'Icons', text: 'Lucide, © Lucide Contributors. ISC licence.' },
+        { name: 'Icons', text: 'Lucide, © 2026 Lucide Icons and Contributors. ISC licence.' },
       ],
     },
     {
