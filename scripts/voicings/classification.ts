@@ -1,9 +1,9 @@
 import type { CagedShape } from '../../packages/core/src/contracts/diagramSpec';
 import type { ChordQuality } from '../../packages/core/src/music/theory/chordQualities';
 import { MUTED_FRET } from '../../packages/core/src/music/theory/fretboard';
+import { getEffort } from '../../packages/core/src/music/voicings/effort';
 import { getBassPitchClass } from '../../packages/core/src/music/voicings/encoding';
 import {
-  findBarres,
   getFrettedRange,
   OPEN_POSITION_LAST_FRET,
 } from '../../packages/core/src/music/voicings/fingering';
@@ -18,6 +18,7 @@ const CAGED_SHAPES_BY_STRING: readonly (readonly [CagedShape, CagedShape])[] = [
   ['D', 'E'],
 ];
 const BEGINNER_MAX_EFFORT = 1.5;
+const SMALL_SHAPE_LAST_FRET = 7;
 const ADVANCED_MIN_EFFORT = 4.5;
 
 export function isInversion({ frets, root, slashBass }: SourceVoicing): boolean {
@@ -28,34 +29,13 @@ function isOpenPosition(frets: readonly number[]): boolean {
   return frets.includes(0) && Math.max(...frets) <= OPEN_POSITION_LAST_FRET;
 }
 
-/** Scores the effort of a shape: about 0 for Em, 3 for a full barre, 6 for a wide stretch. */
-function getEffort({ frets, fingers }: SourceVoicing): number {
-  const { firstFret, lastFret } = getFrettedRange(frets);
-  const stretchCost = [0, 0, 0.5, 2.25, 4.5][lastFret - firstFret]!;
-  const barreCosts = findBarres(frets, fingers).map((barre) => {
-    const stringCount = barre.toStringIndex - barre.fromStringIndex + 1;
-    return (stringCount > 3 ? 2 : stringCount - 1.5) + (barre.finger === 1 ? 0 : 1);
-  });
-  const fingerCount = new Set(fingers.filter((finger) => finger > 0)).size;
-  const innerMuteCount = frets.filter(
-    (fret, stringIndex) =>
-      fret === MUTED_FRET &&
-      frets.slice(0, stringIndex).some((other) => other !== MUTED_FRET) &&
-      frets.slice(stringIndex).some((other) => other !== MUTED_FRET),
-  ).length;
-  return (
-    stretchCost +
-    barreCosts.reduce((sum, cost) => sum + cost, 0) +
-    (fingerCount === 4 ? 0.75 : 0) +
-    innerMuteCount * 0.75
-  );
-}
-
 export function getDifficulty(voicing: SourceVoicing): Difficulty {
   const effort = getEffort(voicing);
   if (effort >= ADVANCED_MIN_EFFORT) return 'advanced';
   const isTaughtEarly = voicing.source === 'first' && Math.max(...voicing.frets) <= 3;
-  const isBasicShape = isOpenPosition(voicing.frets) || isTaughtEarly || voicing.quality === '5';
+  const isSmall = voicing.source === 'small' && Math.max(...voicing.frets) <= SMALL_SHAPE_LAST_FRET;
+  const isBasicShape =
+    isOpenPosition(voicing.frets) || isTaughtEarly || isSmall || voicing.quality === '5';
   return effort <= BEGINNER_MAX_EFFORT && isBasicShape ? 'beginner' : 'intermediate';
 }
 
@@ -88,6 +68,6 @@ export function getTeachingCost(voicing: SourceVoicing): number {
     return inversionCost + OPEN_POSITION_LAST_FRET + 0.1 + effort / 2;
   }
   const hasDistantOpenString = frets.includes(0) && !isOpenPosition(frets);
-  const isUnusual = source === 'other' || hasDistantOpenString;
+  const isUnusual = source !== 'database' || hasDistantOpenString;
   return inversionCost + 13 + (isUnusual ? 2 : 0) + effort + firstFret * 0.4;
 }

@@ -46,9 +46,13 @@ export const STANDARD_MOVABLE_SHAPES = `
   E/G# 4x245x 201340, A/C# x4222x 031110, E/G# xx6454 003121, Am/G 3x221x 402310,
   Am/G xx5555 001111, C/G 335553 112341, F/C x33211 034211`;
 
+/** The parts of the two barre shapes that a teacher gives to a beginner or a small hand. */
+export const SMALL_MOVABLE_SHAPES = `
+  G xx5433 003211, Gm xx5333 003111, G xx543x 003210, Gm xx533x 004120,
+  C xx5553 002341, Cm xx5543 003421, C7 xx5556 001112, Cm7 xx5546 002314`;
+
 /** Further movable shapes: shells, two-note power chords, slash chords and rarer qualities. */
 export const OTHER_MOVABLE_SHAPES = `
-  G xx5433 003211, Gm xx5333 003111,
   G7 3x34xx 102300, C7 x323xx 021300, Gm7 3x33xx 102300, Dm7 x535xx 031400,
   Gmaj7 3x44xx 103400, Cmaj7 x324xx 021400, G5 35xxxx 130000, C5 x35xxx 013000,
   F5 xx356x 001340, Dmadd9 x5325x 032140, Gmadd9 357333 134111,

@@ -6,10 +6,15 @@ import { MUTED_FRET } from '../../packages/core/src/music/theory/fretboard';
 import { getPitchClass } from '../../packages/core/src/music/theory/notes';
 import { getFrettedRange } from '../../packages/core/src/music/voicings/fingering';
 import type { Fingering } from './audit';
-import { FIRST_SHAPES, OTHER_MOVABLE_SHAPES, STANDARD_MOVABLE_SHAPES } from './shapes';
+import {
+  FIRST_SHAPES,
+  OTHER_MOVABLE_SHAPES,
+  SMALL_MOVABLE_SHAPES,
+  STANDARD_MOVABLE_SHAPES,
+} from './shapes';
 
 export interface SourceVoicing extends Chord, Fingering {
-  source: 'first' | 'standard' | 'other' | 'database';
+  source: 'first' | 'standard' | 'small' | 'other' | 'database';
 }
 
 /** The database's suffixes that are not chord symbols. */
@@ -64,6 +69,7 @@ export function listAddedVoicings(): SourceVoicing[] {
   return [
     ...parseShapes(FIRST_SHAPES, 'first'),
     ...parseShapes(STANDARD_MOVABLE_SHAPES, 'standard').flatMap(listTranspositions),
+    ...parseShapes(SMALL_MOVABLE_SHAPES, 'small').flatMap(listTranspositions),
     ...parseShapes(OTHER_MOVABLE_SHAPES, 'other').flatMap(listTranspositions),
   ];
 }

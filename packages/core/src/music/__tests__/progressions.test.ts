@@ -82,6 +82,12 @@ describe('resolveProgression', () => {
   test.each([
     ['rooftop-laundry-day', '320003 xx0232 022000 x32010'],
     ['overpass-heat-shimmer', 'xx0232 x32033 320033'],
+    ['night-bus-confetti', 'x02210 xx3211 x32010 320003'],
+    ['postcards-in-the-stairwell', 'x32010 x20003 x02210 302210 1x221x 032010 xx0211 320003'],
+    ['static-on-the-ferry-deck', '244222 x57775 577655 x46654 x24432 x46464'],
+    ['brass-key-third-floor', 'x57565 353433 x35453'],
+    ['corduroy-elevator', 'x79787 575657'],
+    ['tin-roof-tide-table', 'xx7655 xx9777 xxb999'],
     ['apricot-streetlamps', 'x8798x x79787 x5355x x3243x'],
     ['uptown-coat-check', '6x67xx x656xx x868xx x7868x 3x34xx 8x88xx x878xx'],
   ])('voices %s as its lesson describes', (progressionId, expectedShapes) => {

@@ -185,6 +185,57 @@ describe('selectVoicings', () => {
     ]);
   });
 
+  function selectFirstShape(name, preferences) {
+    const { rootPitchClass: root, quality } = parseChordQuery(name);
+    return selectShapes({ root, quality, count: 1, ...preferences })[0];
+  }
+
+  test.each([
+    ['C', 'x32010'],
+    ['G', '320003'],
+    ['F', 'xx3211'],
+    ['B', 'xx4442'],
+    ['Bb', 'xx3331'],
+    ['Bm', 'xx4432'],
+    ['Cm', 'xx5543'],
+    ['C#m', 'xx6654'],
+    ['F#m', 'xx4222'],
+    ['Gm', 'xx5333'],
+  ])('gives a beginner %s as %s', (name, expectedShape) => {
+    expect(selectFirstShape(name, { difficulty: 'beginner' })).toBe(expectedShape);
+  });
+
+  test.each([
+    ['F', 'xx321x'],
+    ['Bm', 'xx4432'],
+    ['F#m', 'xx422x'],
+  ])('gives %s without a barre as %s', (name, expectedShape) => {
+    expect(selectFirstShape(name, { hasBarre: false })).toBe(expectedShape);
+  });
+
+  test.each([
+    ['E', 'x79997'],
+    ['Bm', '799777'],
+    ['Fm', 'x8aa98'],
+  ])('gives %s high on the neck as the standard shape %s', (name, expectedShape) => {
+    expect(selectFirstShape(name, { region: 'high' })).toBe(expectedShape);
+  });
+
+  test('gives the top strings of a shown barre chord as its easier version', () => {
+    const preferences = { difficulty: 'beginner', excludedIds: ['C#m_x-4-6-6-5-4'] };
+    expect(selectFirstShape('C#m', preferences)).toBe('xx6654');
+  });
+
+  test('gives a beginner no barre over more than three strings for any common chord', () => {
+    const voicings = ['major', 'minor', '7', 'm7', 'maj7'].flatMap((quality) =>
+      Array.from({ length: 12 }, (_, root) =>
+        selectVoicings({ root, quality, difficulty: 'beginner', count: 1 }),
+      ).flat(),
+    );
+    const isWide = ({ fromStringIndex, toStringIndex }) => toStringIndex - fromStringIndex >= 3;
+    expect(voicings.filter(({ barres }) => barres.some(isWide)).map(({ id }) => id)).toEqual([]);
+  });
+
   test.each([0, 4, 7])('puts pitch class %i in the bass', (bass) => {
     const basses = selectVoicings({ ...C_MAJOR, bass, count: 3 }).map(({ frets }) =>
       Note.chroma(Note.fromMidi(Math.min(...listSoundingMidis(frets)))),

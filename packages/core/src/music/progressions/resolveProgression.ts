@@ -25,6 +25,11 @@ export interface ProgressionOptions extends SpellingOptions {
 /** The shapes that an entry's `teachingFocus` describes, where they are not the usual ones. */
 const PREFERRED_VOICING_IDS: Record<string, readonly string[]> = {
   'overpass-heat-shimmer': ['G_3-2-0-0-3-3'],
+  'postcards-in-the-stairwell': ['Fmaj7_1-x-2-2-1-x'],
+  'static-on-the-ferry-deck': ['D_x-5-7-7-7-5', 'A_5-7-7-6-5-5'],
+  'brass-key-third-floor': ['Dm7_x-5-7-5-6-5', 'G7_3-5-3-4-3-3', 'Cmaj7_x-3-5-4-5-3'],
+  'corduroy-elevator': ['Em7_x-7-9-7-8-7'],
+  'tin-roof-tide-table': ['A_x-x-7-6-5-5', 'Bm_x-x-9-7-7-7', 'C#m_x-x-11-9-9-9'],
   'apricot-streetlamps': ['Fmaj9_x-8-7-9-8-x', 'Em7_x-7-9-7-8-7'],
   'hot-pavement-strut': ['A13_5-x-5-6-7-x'],
   'uptown-coat-check': [

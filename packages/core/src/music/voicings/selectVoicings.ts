@@ -1,4 +1,5 @@
 import type { ChordQuality } from '../theory/chordQualities';
+import { getBeginnerCost } from './effort';
 import { getFrettedRange } from './fingering';
 import { listChordVoicings } from './library';
 import {
@@ -17,7 +18,7 @@ export interface VoicingRequest {
   bass?: number | null;
   /** A preference: the nearest region follows when this one has too few shapes. */
   region?: NeckRegion | null;
-  /** A preference for shapes no harder than this; "advanced" puts the hard shapes first. */
+  /** A preference: "beginner" puts the easiest shapes first, and "advanced" the hardest. */
   difficulty?: Difficulty | null;
   /** A preference for shapes with a full barre (true) or without any barre (false). */
   hasBarre?: boolean | null;
@@ -25,8 +26,11 @@ export interface VoicingRequest {
   excludedIds?: readonly string[];
 }
 
-const MIDDLE_REGION_FIRST_FRET = 5;
-const HIGH_REGION_FIRST_FRET = 9;
+const MIDDLE_REGION_FIRST_FRET = 4;
+const HIGH_REGION_FIRST_FRET = 7;
+/** Keeps ease below a requested region or barre in importance. */
+const BEGINNER_COST_WEIGHT = 0.25;
+const VARIANT_COST = 0.5;
 
 export function getNeckRegion({ frets, tags }: Voicing): NeckRegion {
   if (tags.includes('open')) return 'open';
@@ -41,7 +45,7 @@ function getMismatch(voicing: Voicing, { region, difficulty, hasBarre }: Voicing
     mismatch +=
       2 * Math.abs(NECK_REGIONS.indexOf(getNeckRegion(voicing)) - NECK_REGIONS.indexOf(region));
   }
-  if (difficulty) {
+  if (difficulty && difficulty !== 'beginner') {
     const excess = DIFFICULTIES.indexOf(voicing.difficulty) - DIFFICULTIES.indexOf(difficulty);
     mismatch += difficulty === 'advanced' ? -excess : Math.max(0, excess);
   }
@@ -52,6 +56,12 @@ function getMismatch(voicing: Voicing, { region, difficulty, hasBarre }: Voicing
   if (hasBarre === true && widestBarre < 5) mismatch += widestBarre === 0 ? 8 : 4;
   if (hasBarre === false && widestBarre > 0) mismatch += widestBarre > 2 ? 8 : 4;
   return mismatch;
+}
+
+/** The standard shape counts as the easiest if beginners can play it: open C, not a small triad. */
+function getEaseCost(voicing: Voicing, isStandard: boolean): number {
+  if (isStandard && voicing.difficulty === 'beginner') return 0;
+  return BEGINNER_COST_WEIGHT * getBeginnerCost(voicing);
 }
 
 /** True when two shapes sit at the same frets, as a barre chord and its upper strings do. */
@@ -74,13 +84,18 @@ export function selectVoicings(request: VoicingRequest): Voicing[] {
     (voicing) => !shownVoicings.includes(voicing) && (bass === null || voicing.bass === bass),
   );
 
+  const prefersEase = request.difficulty === 'beginner' || request.hasBarre === false;
+  // The easier version of a shown shape is usually a part of it.
+  const avoidedVoicings = prefersEase ? [] : shownVoicings;
+
   const selectedVoicings: Voicing[] = [];
   while (selectedVoicings.length < count && candidates.length > 0) {
     const costs = candidates.map((voicing) => {
-      const isVariant = [...shownVoicings, ...selectedVoicings].some((other) =>
+      const isVariant = [...avoidedVoicings, ...selectedVoicings].some((other) =>
         isSamePosition(voicing, other),
       );
-      return getMismatch(voicing, request) + (isVariant ? 0.5 : 0);
+      const easeCost = prefersEase ? getEaseCost(voicing, voicing === voicings[0]) : 0;
+      return getMismatch(voicing, request) + easeCost + (isVariant ? VARIANT_COST : 0);
     });
     selectedVoicings.push(...candidates.splice(costs.indexOf(Math.min(...costs)), 1));
   }

@@ -4,7 +4,7 @@ import type { ChordQuality } from '../theory/chordQualities';
 export const DIFFICULTIES = ['beginner', 'intermediate', 'advanced'] as const;
 export type Difficulty = (typeof DIFFICULTIES)[number];
 
-/** By the lowest fretted note: `open` has open strings within frets 0-4; then 1-4, 5-8, and 9 up. */
+/** By the lowest fretted note: `open` has open strings within frets 0-4; then 1-3, 4-6, and 7 up. */
 export const NECK_REGIONS = ['open', 'low', 'middle', 'high'] as const;
 export type NeckRegion = (typeof NECK_REGIONS)[number];
 
