@@ -109,9 +109,13 @@ export function recordPurchase(
       // One store account paid again from another Fretside account, which takes the subscription.
       if (previous && !isOwnRecord && (await isLiveAccount(context, transaction, previous.uid))) {
         const formerOwner = await readSubscriber(context, transaction, previous.uid);
-        formerOwner.applyPlan({ ...previous, status: 'expired' }, false, null);
+        formerOwner.applyPlan({ ...previous, status: 'expired' });
       }
-      subscriber.applyPlan(record, purchase.willRenew, isNewPayment ? grantId : null);
+      subscriber.applyPlan(record, {
+        willRenew: purchase.willRenew,
+        grantId: isNewPayment ? grantId : null,
+        isFirstRedemption: !isOwnRecord,
+      });
     } else if (isNewPayment) {
       subscriber.grantPack(record, grantId);
     } else if (!isOwnRecord || previous.status === 'revoked') {
@@ -126,19 +130,23 @@ export function recordPurchase(
   });
 }
 
-/** Ends a recorded purchase without the store's full state. A final status is left as it is. */
+/**
+ * Ends a recorded purchase without the store's full state. A final status is left as it is. With
+ * `expectedUid`, so is a purchase that has meanwhile moved to another account.
+ */
 export function endPurchase(
   context: ServerContext,
   purchaseKey: string,
   status: 'expired' | 'revoked',
+  expectedUid?: string,
 ): Promise<void> {
   const reference = getPurchaseReference(context.firestore, purchaseKey);
   return runTransaction(context, async (transaction) => {
     const record = parseOptionalDocument(purchaseRecordSchema, await transaction.get(reference));
-    if (!record) return;
+    if (!record || (expectedUid !== undefined && record.uid !== expectedUid)) return;
     if (record.status !== 'revoked' && (await isLiveAccount(context, transaction, record.uid))) {
       const subscriber = await readSubscriber(context, transaction, record.uid);
-      if (record.kind === 'plan') subscriber.applyPlan({ ...record, status }, false, null);
+      if (record.kind === 'plan') subscriber.applyPlan({ ...record, status });
       else if (status === 'revoked') subscriber.revokePack(record);
       transaction.update(reference, { status });
     }

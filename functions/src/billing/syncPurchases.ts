@@ -45,7 +45,7 @@ async function syncPurchase(
     const nowMs = context.getNowMs();
     if (isPermanentFailure(error, record, nowMs)) {
       context.logger.warn('purchase_ended', { purchaseKey: record.id, ...describeError(error) });
-      await endPurchase(context, record.id, 'expired');
+      await endPurchase(context, record.id, 'expired', record.uid);
       return;
     }
     const reference = getPurchaseReference(context.firestore, record.id);

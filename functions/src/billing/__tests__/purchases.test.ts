@@ -44,7 +44,7 @@ async function expectPlan(uid, expectedEntitlement, expectedBalance) {
   await expectConsistentLedger(context, uid);
 }
 
-describe("a plan's life", () => {
+describe('the subscription lifecycle', () => {
   it('starts with the entitlement and the grant', async () => {
     expect((await createCustomer()).planStatus).toEqual({
       entitlement: {
@@ -114,6 +114,21 @@ describe("a plan's life", () => {
     await expectPlan(uid, { status: 'active', planId: 'plan_plus' }, { monthly: 900 });
   });
 
+  it.each([
+    ['the same order id', (receipt) => ({ transactionId: receipt.token })],
+    ['a new order id', () => ({})],
+  ])(
+    'keeps the remaining credits when a new token with %s continues the period',
+    async (_, getIds) => {
+      const { uid, receipt } = await createCustomer();
+      await runTurn(context, uid);
+      await redeemReceipt(uid, buyProduct(uid, 'plan_starter', getIds(receipt)));
+      updatePurchase(receipt, { status: 'expired' });
+      await runSyncAfter(DAY_MS);
+      await expectPlan(uid, { status: 'active' }, { monthly: 299 });
+    },
+  );
+
   it('follows a plan change within one subscription', async () => {
     const { uid, receipt } = await createCustomer('plan_plus');
     renewPlan(receipt, { productId: 'plan_starter' });
@@ -132,7 +147,7 @@ describe("a plan's life", () => {
     );
   });
 
-  it('stands during a store outage, and is checked again an hour later', async () => {
+  it('is unchanged during a store outage, and is checked again an hour later', async () => {
     const { uid, receipt } = await createCustomer();
     updatePurchase(receipt, { status: 'expired' });
     const outage = new AppError('store_unavailable', 'HTTP 503');
@@ -209,12 +224,17 @@ describe('top-up packs', () => {
 });
 
 describe('receipts', () => {
-  it.each(['plan_starter', 'pack_100'])('grants %s once, also in parallel', async (productId) => {
-    const uid = await createUser();
-    const receipt = buyProduct(uid, productId);
-    await Promise.all([redeemReceipt(uid, receipt), redeemReceipt(uid, receipt)]);
-    await redeemReceipt(uid, receipt);
-    expect(await listLedgerEntries(context, uid)).toHaveLength(1);
+  it('grants a plan and a pack once each, also when replayed in parallel', async () => {
+    async function countEntriesAfterReplays(productId) {
+      const uid = await createUser();
+      const receipt = buyProduct(uid, productId);
+      await Promise.all([redeemReceipt(uid, receipt), redeemReceipt(uid, receipt)]);
+      await redeemReceipt(uid, receipt);
+      return (await listLedgerEntries(context, uid)).length;
+    }
+
+    const entryCounts = ['plan_starter', 'pack_100'].map(countEntriesAfterReplays);
+    expect(await Promise.all(entryCounts)).toEqual([1, 1]);
   });
 
   it.each([
@@ -247,6 +267,20 @@ describe('receipts', () => {
     renewPlan(receipt);
     await runSyncAfter(DAY_MS);
     await expectPlan(uid, { status: 'active' }, { monthly: 300 });
+  });
+
+  it('keeps a plan that is restored during the store check of the deleted account', async () => {
+    const { uid: deletedUid, receipt } = await createCustomer();
+    await deleteAccount(context, deletedUid);
+    const uid = await createUser();
+    const purchase = await billing.store.getPurchase(receipt);
+    billing.store.getPurchase.mockImplementationOnce(async () => {
+      await redeemReceipt(uid, receipt);
+      return purchase;
+    });
+
+    await runSyncAfter(DAY_MS);
+    await expectPlan(uid, { status: 'active' }, { monthly: 0 });
   });
 
   it('moves a subscription to the account that pays for it next', async () => {
