@@ -14,9 +14,10 @@ const FRET_SYMBOL_LIST = new RegExp(
 const TAB_PATTERNS = [
   /\|[-\d]{2,}|-{2,}\d+-|\d-{3,}|-{3,}\d|\d--\d/, // e|--5--8--|
   /\b\d{1,2}(?:[hps\\~^]\d{1,2})+\b|\b\d{1,2}b\d{1,2}r/, // 5h7p5, 7b9r7
+  /^(?=.*\bbend).*\b\d{1,2}b\d{1,2}\b/, // "bend 7b9", which is otherwise a chord quality
   /\b(?:[x\d]{6,12}|0\d{2,})\b|\b(?=[x\d]*\d{2})(?:x[x\d]{3,}|\d{2,}x{2,})\b/, // x32010, 355xx
   /\b(?=[xo\d]*\d)(?=[xo\d]*[xo])[xo\d]{6,12}\b|\bx+\(\d+\)/, // x32o1o, x(10)(12)(12)(12)(10)
-  /(?:\b[eadgb] ?[:=-] ?(?:\d{1,2}|x)\b[,; ]*){2,}|^(?:(?:low|high) )?[eadgb] ?[:=|-] ?(?:\d{1,2}|x)\W*$/, // A: 3, D: 2
+  /(?:\b[eadgb] ?[:=-] ?(?:\d{1,2}|x)\b[,; ]*){2,}|^(?:(?:low|high) )?[eadgb](?: string)? ?[:=|-](?:[ ,-]*(?:\d{1,2}|x)\b)+\W*$/, // A: 3, D: 2
   /^(?!1,? 2\b)[^a-z]*\d[^a-z]*$/, // A line of numbers, as in a fret list with one string a line
 ];
 

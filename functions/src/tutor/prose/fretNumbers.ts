@@ -20,11 +20,15 @@ const LABEL_PREFIX =
 const BARE_SUFFIX =
   /^(?:$| ?[,.;:!?)]| - | (?:an?|on|of|at|in|to|up|for|from|with|using|and|or|then|but|while|across|instead|is|sounds|here|there|too|now)\b)/;
 
+/** The ordinals that players use for chord tones and scale degrees. */
+const INTERVAL_ORDINALS = [1, 2, 3, 4, 5, 6, 7, 9, 11, 13];
+
 const ORDINAL_FRET_PREFIX = new RegExp(
   String.raw`\b(?:(?:${FINGER}|${TECHNIQUE})(?: (?:it|is|on|off|goes|sits|up|down|back|over|your \w+))* (?:on|onto|at|to|from|across|behind)(?: the)?|(?:barre|capo|at|up to|way to|shift \w+ to|strings? (?:\w+ )?over) the|${NAMED_STRING}(?: at(?: the)?|[,:])) $`,
 );
 const POSITION_PREFIX =
-  /\b(?:at|around|near|(?:up|down|over) (?:to|on)|hold(?: down)?|root (?:is )?on|(?:start|begin|sit)\w*(?: (?:it|the \w+))? (?:on|from)|(?:move|shift) (?:\w+ )?to) $/;
+  /\b(?:at|around|near|(?:up|down|over) (?:to|on)|hold(?: down)?|covers?|root (?:is )?on|(?:start|begin|sit)\w*(?: (?:it|the \w+))? (?:on|from)|(?:move|shift) (?:\w+ )?to) $/;
+const FROM_NUT_SUFFIX = /^ frets? (?:\w+ ){0,2}?(?:from|above|past) the (?:nut|open)\b/;
 const NAMED_STRING_PREFIX = new RegExp(String.raw`\b${NAMED_STRING} $`);
 const NAMED_STRING_SUFFIX = new RegExp(
   String.raw`^ (?:on|of) (?:the |your )?(?:${NAMED_STRING}|strings? \d|[eadgb](?= ?(?:[,.;!?]|and\b|$)))`,
@@ -33,14 +37,14 @@ const NAMED_STRING_SUFFIX = new RegExp(
 /** Detects a number that the word "fret", "capo" or "position" names as a fret, and not as a distance. */
 export function isNamedFret({ values, isOrdinal, prefix, suffix }: NumberPhrase): boolean {
   if (/^[ -](?:frets?|fr)\b/.test(suffix)) {
-    const isMeasuredFromNut = /^ frets? (?:\w+ ){0,2}?(?:from|above|past) the nut/.test(suffix);
+    const isMeasuredFromNut = FROM_NUT_SUFFIX.test(suffix);
     const isAbsolute = /\b(?:at|on|to) the $/.test(prefix) && /^ fret\b/.test(suffix);
     return isOrdinal || isMeasuredFromNut || isAbsolute || /^ fr\b/.test(suffix);
   }
   // "Fret one note at a time" uses the verb.
   if (/\b(?:frets?|fr) $/.test(prefix)) return !/^ (?:notes?|strings?)\b(?! \d)/.test(suffix);
   if (prefix.endsWith('capo ') && !isOrdinal) return true;
-  if (/\bfret,? number $/.test(prefix)) return true;
+  if (/\bfret\b.*\bnumber $/.test(prefix)) return true;
   if (/\bfret(?:s|ting| numbers?)?(?: (?:is|are|at|be|from|between))?[:,]? \(?$/.test(prefix)) {
     return BARE_SUFFIX.test(suffix) && !isOrdinal;
   }
@@ -69,26 +73,34 @@ function isPronounOrRhythm({ text, values, prefix, suffix }: NumberPhrase, sente
   );
 }
 
+function isImpliedOrdinalFret({ values, prefix, suffix }: NumberPhrase, sentence: string): boolean {
+  // "First" is usually an adverb.
+  if (values[0] === 1 && !prefix.endsWith('the ')) return false;
+  // "The fifth on the D string" is an interval.
+  const isChordTone =
+    /\b(?:the|a|its) $/.test(prefix) && [3, 5, 7].includes(values[0]!) && !suffix.startsWith(' of');
+  // "Around the twelfth" names no interval, so it is a position unless it counts beats or bars.
+  const isPosition =
+    /\b(?:at|around|near|on|to) the $/.test(prefix) &&
+    !INTERVAL_ORDINALS.includes(values[0]!) &&
+    !RHYTHM_MENTION.test(sentence) &&
+    !/\b(?:bars?|measures?|notes)\b/.test(sentence);
+  return (
+    isPosition ||
+    ORDINAL_FRET_PREFIX.test(prefix) ||
+    // "From the third fret to the fifth" omits the noun the second time.
+    /\d(?:st|nd|rd|th)[ -]fret\b.*\b(?:reach\w*|match\w*|to|on|or|than) the $/.test(prefix) ||
+    (NAMED_STRING_SUFFIX.test(suffix) && !isChordTone && !LABEL_PREFIX.test(prefix))
+  );
+}
+
 /** Detects a fret that is given without the word: "pinky on 8", "slide up to the ninth". */
 export function isImpliedFret(phrase: NumberPhrase, sentence: string): boolean {
   const { values, isOrdinal, prefix, suffix } = phrase;
   if (values.some((value) => value > HIGHEST_FRET) || !BARE_SUFFIX.test(suffix)) return false;
-  if (isOrdinal) {
-    // "The fifth on the D string" is an interval, and "first" is usually an adverb.
-    const isInterval =
-      /\b(?:the|a|its) $/.test(prefix) &&
-      [3, 5, 7].includes(values[0]!) &&
-      !suffix.startsWith(' of');
-    if (values[0] === 1 && !prefix.endsWith('the ')) return false;
-    return (
-      ORDINAL_FRET_PREFIX.test(prefix) ||
-      // "From the third fret to the fifth" omits the noun the second time.
-      /\d(?:st|nd|rd|th) fret\b.*\b(?:reach\w*|to|on|or) the $/.test(prefix) ||
-      (NAMED_STRING_SUFFIX.test(suffix) && !isInterval && !LABEL_PREFIX.test(prefix))
-    );
-  }
+  if (isOrdinal) return isImpliedOrdinalFret(phrase, sentence);
   if (NAMED_STRING_PREFIX.test(prefix)) return !suffix.startsWith(' at a time');
-  if (LABEL_PREFIX.test(prefix) || /\bpositions? $/.test(prefix)) return false;
+  if (LABEL_PREFIX.test(prefix) || /\b(?:positions?|strings from) $/.test(prefix)) return false;
   // "One on the A string" is usually the pronoun.
   if (NAMED_STRING_SUFFIX.test(suffix)) {
     return (

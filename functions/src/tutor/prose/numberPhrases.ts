@@ -16,7 +16,9 @@ const NUMBER_WORD = new RegExp(
 /** "The first one" holds one number, not two. */
 const ORDINAL_PRONOUN = new RegExp(`\\b(${ORDINALS.join('|')}) one\\b`, 'g');
 const ROMAN_FRET =
-  /(?<=\b(?:[Ff]ret|[Pp]osition|[Cc]apo) )[IVX]{2,}\b|(?<=\b[Ff]ret )[VX]\b|\b[IVX]+(?=(?:th)? (?:fret|position)\b)(?<!\bI)/g;
+  /(?<=\b(?:[Pp]osition|[Cc]apo) )[IVX]{2,}\b|(?<=\b(?:[Ff]ret|(?:[Bb]arre|[Cc]apo) (?:at|on)) )(?:[IVX]{2,}|[VX])\b|\b[IVX]+(?=(?:th)? (?:fret|position)\b)(?<!\bI)/g;
+/** The tutor replies in the student's language: Spanish, Portuguese, French, German and Italian. */
+const TRANSLATED_FRET = /\b(?:trastes?|frettes?|bund|tast[oi])\b/g;
 
 /** A number that is not part of a word such as "A7", "sus4" or "♭3", nor of a decimal. */
 const NUMBER = String.raw`(?<![\w#♯♭]|\d\.)\d+(?:st|nd|rd|th)?(?!\w|\.\d)`;
@@ -51,6 +53,7 @@ export function normalizeNumbers(sentence: string): string {
     .replace(ROMAN_FRET, (numeral) => `${Math.abs(ROMAN_NUMERALS.indexOf(numeral))}th`)
     .toLowerCase()
     .replace(/\bstartingfret\b/g, 'starting fret')
+    .replace(TRANSLATED_FRET, 'fret')
     .replace(ORDINAL_PRONOUN, '$1 item')
     .replace(NUMBER_WORD, convertNumberWord)
     .replace(/\b(frets?|fr|capo)\.? ?(?:#|no\.? ?|numbers? )?(?=\d)/g, '$1 ')

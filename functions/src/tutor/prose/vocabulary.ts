@@ -7,7 +7,7 @@ export const FINGER = String.raw`(?:finger(?:tip)?s?|index|pointer|pinky|pinkie|
 export const NAMED_STRING = String.raw`(?:(?:[eadgb]|\dth|\d(?:st|nd|rd)|top|bottom|thickest|thinnest|lowest|highest|bass)[ -]strings?|(?:low|high|top|bottom) e)\b`;
 const FINGER_MENTION = new RegExp(String.raw`\b${FINGER}\b`);
 const STRING_MENTION =
-  /\bstrings?\b|\b(?:low|high|top|bottom) e\b|\b(?:on|of) (?:the|your) [eadgb](?= ?(?:[,.;!?]|and\b|$))/;
+  /\bstrings?\b|\b(?:low|high|top|bottom) e\b|\bopen [eadgb],? (?:then|and) \d|\b(?:on|of) (?:the|your) [eadgb](?= ?(?:[,.;!?]|and\b|$))/;
 export const TECHNIQUE = String.raw`(?:barr(?:e[ds]?|ing)|capo\w*|slid(?:es?|ing)|hammer\w*|pull(?:ing)?[ -]off|harmonics?|press(?:ing)?)`;
 export const FRETTING_MENTION = new RegExp(
   String.raw`\b(?:${TECHNIQUE}|bend|neck|fretboard|fretted)\b`,

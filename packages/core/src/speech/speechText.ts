@@ -43,6 +43,14 @@ const FRACTION_WORDS: Record<string, string> = {
 /** Words that a speech engine would mispronounce, and rarer spellings of chord symbols. */
 const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/(\d|\b)BPM\b/gi, '$1 beats per minute'],
+  [/(\d) ?Hz\b/g, '$1 hertz'],
+  [
+    /(?<![\d–])(\d+)–(\d+)(?![\d–])(?= +(?:beats|minutes|seconds|times|bars|days|weeks)\b)/g,
+    '$1 to $2',
+  ],
+  [/\bR(?=[-–][#♯b♭]?\d)/g, '1'],
+  [/\b(major|minor|sharps?|flats?)\/(?=major|minor|sharp|flat)/g, '$1 or '],
+  [/(?<=\S) \|+ (?=\S)/g, ', '],
   [/\bCAGED\b/g, 'caged'],
   [/\bDADGAD\b/g, 'dad gad'],
   [/\bEADGB[Ee]\b/g, 'E, A, D, G, B, E'],

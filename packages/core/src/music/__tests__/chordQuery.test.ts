@@ -36,6 +36,13 @@ describe('parseChordQuery', () => {
     },
   );
 
+  test.each(['how do I play Bm?', 'Show me a B minor chord', "what's Bm"])(
+    'reads the chord in the request "%s"',
+    (query) => {
+      expect(parseToTuple(query)).toEqual([11, [0, 3, 7], null]);
+    },
+  );
+
   test.each(HELD_OUT_NON_CHORDS)('rejects %j', (query) => {
     expect(parseChordQuery(query)).toBeNull();
   });

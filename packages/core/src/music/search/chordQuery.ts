@@ -70,6 +70,7 @@ const SLASH_BASS = new RegExp(`/\\s*${NOTE}$`);
 const ROOT = new RegExp(`^${NOTE}`);
 /** A capital "A" is a root before a lower-case "b": "A b" is A flat. */
 const ARTICLE = /^(?:an?|An|A(?! b)|[Tt]he)\s+/;
+const REQUEST_PREFIX = /^(?:how (?:do i|do you|to) play|show me|what is|what['’]s|play)\s+/i;
 
 function normalizeChordText(text: string): string {
   const lowerCaseText = text
@@ -117,7 +118,7 @@ function parseChordText(text: string): ChordQuery | null {
 
 /** Parses a chord name as players type or dictate it. Returns null when the text is not a chord. */
 export function parseChordQuery(query: string): ChordQuery | null {
-  const text = query.trim();
+  const text = query.trim().replace(REQUEST_PREFIX, '');
   if (text.length > MAX_CHORD_QUERY_LENGTH) return null;
   // "a B minor" starts with an article, and "a minor" with a root.
   const withoutArticle = ARTICLE.test(text) ? parseChordText(text.replace(ARTICLE, '')) : null;

@@ -66,6 +66,11 @@ const CASES = {
   ],
   'other notation': [
     ['a 2-5-1', 'a two five one'],
+    ['R-♭3-5', 'one flat three five'],
+    ['G | Em | C', 'G, E minor, C'],
+    ['at 60–80 BPM', 'at 60 to 80 beats per minute'],
+    ['A is 440 Hz', 'A is 440 hertz'],
+    ['the major/minor sound', 'the major or minor sound'],
     ['W-W-H', 'whole, whole, half'],
     ['CAGED in DADGAD', 'caged in dad gad'],
     ['First this\nThen that', 'First this. Then that'],
