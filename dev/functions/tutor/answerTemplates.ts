@@ -1,15 +1,7 @@
 import type { ToolResult } from '../../../functions/src/tutor/tools/toolSession';
-import { getDetail, parseCardSummary, type CardSummary } from './questionParser';
-import type { PlannedCall } from './toolRules';
+import { getDetail, parseCardSummary, type CardSummary, type PlannedCall } from './questionParser';
 
 const COUNT_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven'];
-
-const NO_CARD_ANSWERS: Record<string, string> = {
-  pain: 'Stop playing for now and give your hands a rest. Tender fingertips are normal at first, but sharp pain or numbness is not. If it lasts or comes back, see a doctor or physiotherapist.',
-  gear: 'Keep it simple: tune up first, sit comfortably and play for ten focused minutes. Tell me which chord or scale you are working on and we will start there.',
-  off_topic:
-    "I can't help with that one, but I'm all yours for guitar. Ask me for a chord, a scale or something to play along with.",
-};
 
 function joinNames(names: string[]): string {
   return new Intl.ListFormat('en-GB').format(names);
@@ -41,7 +33,13 @@ function writeChordAnswer(cards: CardSummary[], { toolArguments }: PlannedCall):
     return `Here are ${COUNT_WORDS[cards.length]} more ways to play ${card.name}.${position} Strum each one and listen to how the colour changes.`;
   }
   if (toolArguments.difficulty) {
-    return `This is the friendliest ${card.name} I know. Stay on your fingertips and press only as hard as the notes need. Pick one string at a time until each rings.`;
+    const description = card.details.includes('open')
+      ? `This open ${card.name} is the easiest one there is.`
+      : `This small ${card.name} uses only a few strings and needs no full barre.`;
+    return `${description} Press only as hard as the notes need, and pick one string at a time until each rings.`;
+  }
+  if (toolArguments.hasBarre) {
+    return `Here is ${card.name} as a barre chord. Roll your index finger slightly onto its side and keep it close to the fret. Pick each string, then relax your hand before you try again.`;
   }
   return `${card.name} is built from ${listNotes(card)}. Place the shape, then pick each string on its own and fix any that buzz. When they all ring, lift off and land it again five times.`;
 }
@@ -83,8 +81,7 @@ const ANSWER_WRITERS: Record<string, (cards: CardSummary[], call: PlannedCall) =
       signature.length === 0
         ? 'no sharps or flats'
         : `${COUNT_WORDS[signature.length]} ${accidental}: ${joinNames(signature)}`;
-    const [tonic = '', , , fourth = '', fifth = ''] = listChordNames(card!);
-    return `${card!.name} has ${description}. Its relative key is ${getDetail(card!, 'relative key')}. Play ${joinNames([tonic, fourth, fifth])} to hear the key.`;
+    return `${card!.name} has ${description}. Its relative key is ${getDetail(card!, 'relative key')}. Its chords are ${joinNames(listChordNames(card!))}.`;
   },
 };
 
@@ -97,8 +94,5 @@ export function writeAnswer(calls: PlannedCall[], results: ToolResult[]): string
   if (lastCall.name === 'remember_fact') {
     return "Good to know, and I'll choose shapes and exercises with that in mind. What would you like to play first?";
   }
-  return (
-    NO_CARD_ANSWERS[String(lastCall.toolArguments.reason)] ??
-    "I don't have a shape for that one yet. Try a close relative and I'll show you that."
-  );
+  return "I don't have a shape for that one yet. Try a close relative and I'll show you that.";
 }

@@ -12,6 +12,8 @@ export interface Question {
   message: string;
   /** `message` after `simplifyText`. */
   text: string;
+  /** The remembered facts, in lower case. */
+  facts: string;
   namedChords: NamedChord[];
   /** The first named chord, or else the last card's, changed as a follow-up asks. */
   subject: NamedChord;
@@ -25,15 +27,39 @@ const DIATONIC_NUMERALS = {
   minor: ['i', 'ii°', 'bIII', 'iv', 'V', 'bVI', 'bVII'],
 };
 
-function planChords({ text, namedChords, subject }: Question) {
+const STYLE_STRUM_PATTERNS = { 'D-DUDU': /waltz|3[ /]4/, '-U-U-U-U': /reggae|\bska\b/ };
+const INVERSIONS = {
+  root: /root position/,
+  first: /1 inversion|3 (?:at|in|on) the (?:bottom|bass)/,
+  second: /2 inversion|5 (?:at|in|on) the (?:bottom|bass)/,
+};
+
+function findValue(patternsByValue: Record<string, RegExp>, text: string): string | undefined {
+  return Object.entries(patternsByValue).find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+function planChords({ text, facts, namedChords, subject }: Question) {
+  const avoidsBarre = /(?:\b(?:no|not|without|avoid)|n't)\b.*\bbarre/.test(text);
+  const needsBarre = !avoidsBarre && /\bbarre/.test(text);
+  const asksForEase =
+    avoidsBarre ||
+    /\b(?:easier|easiest|an easy|simpler?|too (?:hard|difficult)|struggl\w+)\b/.test(text);
   const isAlternative =
+    !asksForEase &&
     /\b(?:else|another|other|different|more|new|higher|up the neck|next)\b/.test(text);
   const isEasy =
-    /\b(?:eas(?:y|ier|iest)|simpler?|small hands)\b|\b(?:no|not|without)\b.*\bbarre/.test(text);
+    asksForEase ||
+    (!isAlternative &&
+      !needsBarre &&
+      /\b(?:(?:small|short) (?:hands|fingers)|beginner)\b/.test(`${text} ${facts}`));
+  // "Not the full barre" still allows a small one.
+  const hasBarre = needsBarre || (avoidsBarre && !text.includes('full') ? false : undefined);
   return (namedChords.length > 1 ? namedChords : [subject]).map((chord) => ({
     ...chord,
-    alternatives: isAlternative && !isEasy,
+    quality: text.includes('hendrix') ? '7#9' : chord.quality,
+    alternatives: isAlternative,
     difficulty: isEasy ? 'beginner' : undefined,
+    hasBarre,
   }));
 }
 
@@ -48,12 +74,11 @@ function planScale({ message, text, namedChords, subject, mode, lastCard }: Ques
   const steppedPosition = ((lastPosition + step - 1) % SCALE_POSITION_COUNT) + 1;
   const keepsScale = lastScale && !/\b(?:major|minor)\b/.test(text);
   const isPentatonic = /\b(?:solo|improvis)/.test(text) || lastScale?.name.includes('pentatonic');
-  const modeScale = isPentatonic
-    ? `${mode}_pentatonic`
-    : mode === 'minor'
-      ? 'natural_minor'
-      : 'major';
-  const scale = findScale(message) ?? (keepsScale ? lastScale.name.split(' ')[1] : modeScale);
+  const diatonicScale = mode === 'minor' ? 'natural_minor' : 'major';
+  const modeScale = isPentatonic ? `${mode}_pentatonic` : diatonicScale;
+  const scale =
+    findScale(message.replace(/(?:twelve|12)[ -]bar/i, 'blues')) ??
+    (keepsScale ? lastScale.name.split(' ')[1] : modeScale);
   return [
     { root: subject.root, scale, position: Number(namedPosition ?? steppedPosition) || undefined },
   ];
@@ -65,33 +90,28 @@ function planProgression({ text, namedChords, subject, mode, lastCard }: Questio
   const genre = GENRES.find((id) => id.split('_').some((word) => text.includes(word)));
   const root = namedChords.length > 0 || (lastCard && !genre) ? subject.root : undefined;
   const digits = /\b[1-7](?:[ ,–-]+[1-7]\b){2,}/.exec(text)?.[0].match(/\d/g);
+  const isMinor = mode === 'minor' || /dorian|aeolian|phrygian/.test(text);
   const degrees = digits?.map((digit) => DIATONIC_NUMERALS[mode][Number(digit) - 1]);
   return [
     degrees
       ? { root: subject.root, mode, degrees }
-      : { genre, root, mode: root && (/dorian|aeolian|phrygian/.test(text) ? 'minor' : mode) },
+      : { genre, root, mode: isMinor ? 'minor' : root && 'major' },
   ];
 }
 
 function planStrum({ message, text, lastCard }: Question) {
   const namedPattern = /(?<![\w-])[DU-]{4,16}(?![\w-])/.exec(message)?.[0];
-  const waltzPattern = /waltz|3[ /]4/.test(text) ? 'D-DUDU' : undefined;
+  const stylePattern = findValue(STYLE_STRUM_PATTERNS, text);
   const lastIndex = lastCard?.type === 'strum' ? STRUM_PATTERNS.indexOf(lastCard.name) : 1;
   const index = /eas|simpl/.test(text) ? Math.max(0, lastIndex - 1) : lastIndex + 1;
   return [
-    { pattern: namedPattern ?? waltzPattern ?? STRUM_PATTERNS[index] ?? STRUM_PATTERNS.at(-1) },
+    { pattern: namedPattern ?? stylePattern ?? STRUM_PATTERNS[index] ?? STRUM_PATTERNS.at(-1) },
   ];
 }
 
 function planTriad({ text, subject, mode }: Question) {
   const quality = { dim: 'diminished', aug: 'augmented' }[subject.quality] ?? mode;
-  const inversion = /root position/.test(text)
-    ? 'root'
-    : /1 inversion/.test(text)
-      ? 'first'
-      : /2 inversion/.test(text)
-        ? 'second'
-        : undefined;
+  const inversion = findValue(INVERSIONS, text);
   return [
     {
       root: subject.root,
@@ -107,7 +127,7 @@ export const DIAGRAM_RULES: {
   type: string;
   tool: string;
   pattern: RegExp;
-  plan: (question: Question) => object[];
+  plan: (question: Question) => Record<string, unknown>[];
 }[] = [
   { type: 'strum', tool: 'show_strum', pattern: /strum|rhythm/, plan: planStrum },
   { type: 'triad', tool: 'show_triad', pattern: /triad/, plan: planTriad },
@@ -140,7 +160,7 @@ export const DIAGRAM_RULES: {
     type: 'circle_of_fifths',
     tool: 'show_circle_of_fifths',
     pattern:
-      /circle|sharps|flats|relative|signature|chords (?:are in|in|go with|fit)|\bthe key\b(?!.*progression)/,
+      /circle|sharps|flats|relative|signature|chords (?:are in|in|go with|fit)|(?:what|which) key|what (?:goes|comes) (?:well )?(?:after|next)|\bthe key\b(?!.*progression)/,
     plan: ({ subject, mode }) => [{ root: subject.root, mode }],
   },
   {
@@ -155,7 +175,7 @@ export const DIAGRAM_RULES: {
     tool: 'show_progression',
     pattern: new RegExp(
       [
-        'progression|\\bjam\\b|blues|\\b[1-7](?:[ ,–-]+[1-7]\\b){2,}',
+        'progression|\\bjam\\b|blues|play along|something (?:jazz|funk|rock|folk|sad)|\\b[1-7](?:[ ,–-]+[1-7]\\b){2,}',
         ...listProgressions().map(({ title }) => simplifyText(title)),
       ].join('|'),
     ),

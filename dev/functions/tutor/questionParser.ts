@@ -2,6 +2,11 @@ import { getAsciiNoteName, parseChordQuery, SCALE_IDS, type ScaleId } from '@fre
 
 const MAX_CHORD_WORD_COUNT = 6;
 
+export interface PlannedCall {
+  name: string;
+  toolArguments: Record<string, unknown>;
+}
+
 export interface NamedChord {
   root: string;
   quality: string;
@@ -25,6 +30,19 @@ export function parseCardSummary(summary: string): CardSummary {
 /** Returns the value of a detail such as "notes C E G", given "notes". */
 export function getDetail({ details }: CardSummary, label: string): string | undefined {
   return details.find((detail) => detail.startsWith(`${label} `))?.slice(label.length + 1);
+}
+
+const DICTATED_NOTES: Record<string, string> = { bee: 'B', see: 'C', sea: 'C', dee: 'D', gee: 'G' };
+
+/** Replaces the homophones that dictation produces: "see major" becomes "C major". */
+export function correctDictation(message: string): string {
+  return message
+    .replace(/\bminer\b/gi, 'minor')
+    .replace(/\bmix an? lydian/gi, 'mixolydian')
+    .replace(
+      /\b(?:bee|see|sea|dee|gee)(?= (?:major|minor|sharp|flat|seven|\w+ian)\b(?! (?:chords|scales|pentatonic|triads)))/gi,
+      (word) => DICTATED_NOTES[word.toLowerCase()]!,
+    );
 }
 
 /** A lower-case letter counts as a note only where it cannot be an ordinary word. */

@@ -7,7 +7,7 @@ import { CARD_SUMMARY_LINE, type QuestionPayload } from '../../../functions/src/
 import type { ToolResult } from '../../../functions/src/tutor/tools/toolSession';
 import { writeAnswer } from './answerTemplates';
 import { parseCardSummary } from './questionParser';
-import { planToolCalls } from './toolRules';
+import { planTurn } from './toolRules';
 
 function listContents(messages: ModelMessage[], role: ModelMessage['role']): string[] {
   return messages.flatMap((message) =>
@@ -21,13 +21,13 @@ function createRuleBasedReply(messages: ModelMessage[]): ModelReply {
     ...listContents(messages, 'assistant').join('\n').matchAll(CARD_SUMMARY_LINE),
   ];
   const lastSummary = summaryLines.at(-1)?.[1]?.split('; ')[0];
-  const calls = planToolCalls(
+  const { calls, answer } = planTurn(
     JSON.parse(payloadJson ?? '') as QuestionPayload,
     lastSummary === undefined ? undefined : parseCardSummary(lastSummary),
   );
 
   const results = listContents(messages, 'tool').map((json) => JSON.parse(json) as ToolResult);
-  if (results.length > 0) return { text: writeAnswer(calls, results), toolCalls: [] };
+  if (results.length > 0) return { text: answer ?? writeAnswer(calls, results), toolCalls: [] };
   return {
     text: '',
     toolCalls: calls.map(({ name, toolArguments }, index) => ({

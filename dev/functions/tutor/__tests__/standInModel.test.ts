@@ -3,18 +3,46 @@ import { resolveDiagram } from '@fretside/core';
 import { summarizeCard } from '../../../../functions/src/tutor/cardSummary';
 import { removeFretClaims } from '../../../../functions/src/tutor/fretClaims';
 import { generateAnswer } from '../../../../functions/src/tutor/generateAnswer';
+import tutorCases from '../../../../test/cases/tutor-questions.json';
 import { listSampleConversations } from '../../../seed/sampleConversations';
 import { standInModel } from '../standInModel';
+import { PRIORITY_TOPICS, TOPICS } from '../topics';
 
 async function runConversation(...questions) {
   const history = [];
+  const memoryItems = [];
   for (const text of questions) {
-    const question = { text, input: 'typed', history, memoryItems: [] };
+    const question = { text, input: 'typed', history, memoryItems };
     const answer = await generateAnswer(standInModel, question, new AbortController().signal);
     history.push({ role: 'user', text, diagrams: [] }, { role: 'assistant', ...answer });
+    memoryItems.push(...answer.facts.map((fact) => ({ text: fact })));
   }
   return history.at(-1);
 }
+
+it.each(tutorCases)('the stand-in picks the card type for "$question"', async (tutorCase) => {
+  const { previousUserTurns, question, expectedDiagramTypes, expectsMemory } = tutorCase;
+  const { diagrams, facts } = await runConversation(...previousUserTurns, question);
+  expect([...new Set(diagrams.map(({ type }) => type))]).toEqual(expectedDiagramTypes);
+  expect(facts).toHaveLength(expectsMemory ? 1 : 0);
+});
+
+it.each([
+  [['I have small hands, is there an easier Bm?'], 'Bm_x-x-4-4-3-2'],
+  [['I have small hands.', 'Show me C#m'], 'C#m_x-x-6-6-5-4'],
+  [['Show me Bb', "That's too hard"], 'Bb_x-x-3-3-3-1'],
+  [['Show me F#m without a barre'], 'F#m_x-x-4-2-2-x'],
+  [['Show me an F barre chord'], 'F_1-3-3-2-1-1'],
+  [['Show me Em', 'Make it a seventh'], 'Em7_0-2-0-0-0-0'],
+])('the stand-in answers %j with voicing %s', async (questions, voicingId) => {
+  const { diagrams } = await runConversation(...questions);
+  expect(diagrams).toEqual([{ type: 'chord_voicing', params: { voicingId } }]);
+});
+
+it('the fixed answers of the stand-in hold no fret claim', () => {
+  const answers = [...PRIORITY_TOPICS, ...TOPICS].map(({ answer }) => answer);
+  expect(answers.map((answer) => removeFretClaims(answer, []))).toEqual(answers);
+});
 
 it.each([
   [['Tell me about Am7'], 'chord_voicing: Am7'],
