@@ -54,24 +54,27 @@ export function getQuestionCue({ answer, origin, isDescending }: Question): stri
   }
 }
 
-/** Says what was played: "C → E · 4 semitones", "Cm7 · C E♭ G B♭", "A string, fret 3". */
-export function getAnswerDetail(answer: Answer, { name, noteNames }: ResolvedShape): string {
+/** Says what was played: "C → E · Up 4 semitones", "Cm7 · C E♭ G B♭", "A string, fret 3 · Minor 3rd". */
+export function getAnswerDetail(
+  answer: Answer,
+  diagram: ResolvedShape,
+  isDescending: boolean,
+): string {
   switch (answer.type) {
-    case 'interval':
-      return `${noteNames.join(' → ')} · ${t('earTraining.semitoneCount', { count: answer.semitones })}`;
+    case 'interval': {
+      const distanceKey = isDescending ? 'earTraining.semitonesDown' : 'earTraining.semitonesUp';
+      return `${diagram.noteNames.join(' → ')} · ${t(distanceKey, { count: answer.semitones })}`;
+    }
     case 'chord_quality':
-      return `${name} · ${noteNames.join(' ')}`;
+      return `${diagram.name} · ${diagram.noteNames.join(' ')}`;
     case 'note_on_string':
-      return describePosition(answer);
+      return `${describePosition(answer)} · ${getIntervalTexts(answer.fret).name}`;
   }
 }
 
-/** Says how to recognize the answer's sound. */
+/** Says how to recognize the answer's sound. A note is recognized by its interval from the open string. */
 export function getAnswerHint(answer: Answer, isDescending: boolean): string {
   if (answer.type === 'chord_quality') return t(`earTraining.qualities.${answer.quality}.hint`);
-  if (answer.type === 'interval') {
-    return getIntervalTexts(answer.semitones)[isDescending ? 'down' : 'up'];
-  }
-  const { name, up } = getIntervalTexts(answer.fret);
-  return t('earTraining.noteHint', { interval: name, hint: up });
+  const semitones = answer.type === 'interval' ? answer.semitones : answer.fret;
+  return getIntervalTexts(semitones)[isDescending ? 'down' : 'up'];
 }

@@ -47,7 +47,7 @@ export function NeckView({ diagram, labelMode, ...frameProps }: NeckViewProps) {
       {...content}
       {...frameProps}
       fretRange={fretRange}
-      hasOpenColumn={isShape || fretRange.firstFret === 0}
+      hasOpenColumn={diagram.playback.style === 'strum' || fretRange.firstFret === 0}
     />
   );
 }

@@ -52,6 +52,26 @@ export function scoreRound({ questions, chosenAnswers, initialStreak }: Round): 
   return { results, correctCount: results.filter(Boolean).length, streak, longestStreak };
 }
 
+interface AnswerTally {
+  answer: Answer;
+  correctCount: number;
+  questionCount: number;
+}
+
+/** Returns the score for each distinct right answer, best first. */
+export function tallyAnswers(round: Round): AnswerTally[] {
+  const tallies = new Map<string, AnswerTally>();
+  scoreRound(round).results.forEach((isCorrect, index) => {
+    const { answer } = round.questions[index]!;
+    const tally = tallies.get(answer.id) ?? { answer, correctCount: 0, questionCount: 0 };
+    tally.questionCount++;
+    if (isCorrect) tally.correctCount++;
+    tallies.set(answer.id, tally);
+  });
+  const getRate = ({ correctCount, questionCount }: AnswerTally) => correctCount / questionCount;
+  return [...tallies.values()].sort((left, right) => getRate(right) - getRate(left));
+}
+
 export function createSession(round: Round): EarSession {
   const { id, exercise, startedAt, questions, chosenAnswers } = round;
   const { correctCount, longestStreak } = scoreRound(round);

@@ -6,7 +6,7 @@ export const earTraining = {
   stats: {
     bestStreak: 'Best streak',
     rounds: 'Rounds',
-    recent: 'Right lately',
+    recent: 'Accuracy',
     longestStreak: 'Longest streak',
     levelBest: 'Best at this level',
   },
@@ -19,19 +19,19 @@ export const earTraining = {
     interval: {
       name: 'Intervals',
       description: 'How far apart are two notes?',
-      prompt: 'Which interval is this?',
+      prompt: 'Which interval?',
       levels: {
         level1: { name: 'First five', description: '2nd, 3rd, 4th, 5th and octave, going up' },
-        level2: { name: 'Major or minor', description: 'Adds minor 2nds, minor 3rds and 6ths' },
+        level2: { name: 'Major, minor', description: 'Adds minor 2nds, minor 3rds and 6ths' },
         level3: { name: 'All twelve', description: 'Adds 7ths and the tritone, up or down' },
       },
     },
     chord_quality: {
       name: 'Chord quality',
       description: 'What kind of chord is it?',
-      prompt: 'What kind of chord is this?',
+      prompt: 'What kind of chord?',
       levels: {
-        level1: { name: 'Major or minor', description: 'The difference that matters most' },
+        level1: { name: 'Major, minor', description: 'The difference that matters most' },
         level2: { name: '7ths and sus', description: 'Adds three 7th chords, sus2 and sus4' },
         level3: { name: 'Dim and aug', description: 'Adds diminished and augmented chords' },
       },
@@ -39,7 +39,7 @@ export const earTraining = {
     note_on_string: {
       name: 'Note on string',
       description: 'Hear the open string, find the note',
-      prompt: 'Which note comes second?',
+      prompt: 'Which note?',
       levels: {
         level1: { name: 'Bass strings', description: 'Natural notes on low E and A, to fret 8' },
         level2: { name: 'Every string', description: 'Natural notes on all six, to fret 12' },
@@ -68,10 +68,10 @@ export const earTraining = {
   cues: {
     ascending: 'Two notes, going up',
     descending: 'Two notes, going down',
-    chord: 'One strum. Play it slower to hear each string.',
-    openString: 'First you hear the open {{string}} string',
+    chord: 'One strum, four strings',
+    openString: 'Open {{string}} string first, then the note',
   },
-  replay: 'Hear it again',
+  replay: 'Replay',
   playSlower: 'Slower',
   next: 'Next',
   seeResults: 'See results',
@@ -95,21 +95,23 @@ export const earTraining = {
   },
   advice: {
     nextLevel: 'You’re ready for level {{level}}.\n{{description}}.',
-    lastLevel: 'That’s the hardest level. Come back to keep it fresh.',
-    retry: 'Get {{passScore}} right to pass. Humming the notes back helps.',
+    lastLevel: 'That’s the hardest level.\nCome back to keep it fresh.',
+    retry: 'Get {{passScore}} right to pass.\nHumming the notes back helps.',
   },
   newBest: 'New best',
   mistakes: 'Worth another listen',
   mistake: 'Question {{number}} · {{name}}',
+  breakdown: 'Sound by sound',
   nextLevel: 'Next level',
   playAgain: 'Play again',
 
   strings: ['low E', 'A', 'D', 'G', 'B', 'high E'],
   noteOnString: '{{note}} on the {{string}} string',
   chordName: '{{quality}} chord',
-  semitoneCount_one: '{{count}} semitone',
-  semitoneCount_other: '{{count}} semitones',
-  noteHint: '{{interval}} above the open string. {{hint}}',
+  semitonesUp_one: 'Up {{count}} semitone',
+  semitonesUp_other: 'Up {{count}} semitones',
+  semitonesDown_one: 'Down {{count}} semitone',
+  semitonesDown_other: 'Down {{count}} semitones',
   /** By semitones, from 1. `up` and `down` say how the interval sounds in that direction. */
   intervals: [
     {

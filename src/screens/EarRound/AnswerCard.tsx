@@ -1,8 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Ear from 'lucide-react-native/icons/ear';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiagramActions } from '@/components/DiagramActions';
 import { DiagramView } from '@/components/DiagramView';
@@ -16,12 +18,14 @@ import { radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
 import type { ChoiceStatus } from './ChoiceButton';
+import { useIsCompact } from './useIsCompact';
 
 const CARD_INSET = 2 * (spacing.card + 1);
-/** About what the rest of the page needs. */
-const RESERVED_HEIGHT = 590;
-const MIN_NECK_HEIGHT = 120;
-const MAX_NECK_HEIGHT = 260;
+/** About what the rest of the page needs, without the safe areas. */
+const RESERVED_HEIGHT = 510;
+const COMPACT_RESERVED_HEIGHT = 430;
+const MIN_NECK_HEIGHT = 118;
+const MAX_NECK_HEIGHT = 300;
 
 const HEADINGS = {
   correct: { Icon: CircleCheck, color: 'successText' },
@@ -47,22 +51,28 @@ export function AnswerCard(props: AnswerCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const { contentWidth } = useToolDimensions();
   const preferFlats = usePreference('preferFlats');
   const headingKey = getHeadingKey(status, isAnsweredCorrectly);
   const { Icon, color } = HEADINGS[headingKey];
 
+  const availableHeight =
+    height - insets.top - insets.bottom - (isCompact ? COMPACT_RESERVED_HEIGHT : RESERVED_HEIGHT);
+  const Container = isCompact ? View : Card;
+
   return (
-    <Card style={styles.card}>
+    <Container style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <View style={styles.fill}>
           <View style={styles.verdict}>
             <Icon size={16} color={colors[color]} />
-            <Text variant="label" color={color} style={styles.titles}>
+            <Text variant="label" color={color} style={styles.fill}>
               {t(`earTraining.${headingKey}`)}
             </Text>
           </View>
-          <Text variant="headline" role="heading">
+          <Text variant={isCompact ? 'section' : 'headline'} role="heading">
             {getAnswerName(choice, preferFlats)}
           </Text>
         </View>
@@ -70,26 +80,44 @@ export function AnswerCard(props: AnswerCardProps) {
       </View>
       <DiagramView
         diagram={diagram}
-        width={contentWidth - CARD_INSET}
-        height={Math.min(Math.max(height - RESERVED_HEIGHT, MIN_NECK_HEIGHT), MAX_NECK_HEIGHT)}
+        width={contentWidth - (isCompact ? 0 : CARD_INSET)}
+        height={Math.min(Math.max(availableHeight, MIN_NECK_HEIGHT), MAX_NECK_HEIGHT)}
       />
-      <View>
-        <Text variant="label">{getAnswerDetail(choice, diagram)}</Text>
-        <Text variant="callout" color="secondaryText">
-          {getAnswerHint(choice, isDescending)}
-        </Text>
+      <View
+        style={[
+          styles.hint,
+          { backgroundColor: colors.earTrainingFill },
+          isCompact && styles.compactHint,
+        ]}
+      >
+        {!isCompact && <Ear size={22} color={colors.earTrainingText} />}
+        <View style={styles.fill}>
+          <Text variant="label" color="earTrainingText">
+            {getAnswerDetail(choice, diagram, isDescending)}
+          </Text>
+          <Text variant={isCompact ? 'caption' : 'callout'}>
+            {getAnswerHint(choice, isDescending)}
+          </Text>
+        </View>
       </View>
-    </Card>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    gap: spacing.small,
-    borderRadius: radii.tile,
-  },
+  card: { flexGrow: 1, gap: spacing.small, borderRadius: radii.tile },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  titles: { flex: 1 },
+  fill: { flex: 1 },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  hint: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    paddingVertical: 10,
+    paddingHorizontal: spacing.medium,
+    borderRadius: radii.field,
+    borderCurve: 'continuous',
+  },
+  compactHint: { paddingVertical: 6 },
 });

@@ -9,6 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { accentColors, radii, sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
+import { useIsCompact } from './useIsCompact';
+
 /** `wrong` is the player's mistaken choice, and `other` is neither that nor the right one. */
 export type ChoiceStatus = 'unanswered' | 'right' | 'wrong' | 'other';
 
@@ -27,6 +29,7 @@ export function ChoiceButton({ name, status, isSounding, onPress }: ChoiceButton
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const { label, Icon, color, backgroundColor, borderColor } = {
     unanswered: {
       label: name,
@@ -64,12 +67,17 @@ export function ChoiceButton({ name, status, isSounding, onPress }: ChoiceButton
       onPress={onPress}
       style={[
         styles.button,
+        isCompact && styles.compact,
         fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth,
         { backgroundColor, borderColor: isSounding ? colors.text : borderColor },
       ]}
     >
       {Icon && <Icon size={16} strokeWidth={3} color={color} />}
-      <Text variant="bodyStrong" isCentered style={[styles.name, { color }]}>
+      <Text
+        variant={isCompact ? 'label' : 'bodyStrong'}
+        isCentered
+        style={[styles.name, { color }]}
+      >
         {name}
       </Text>
       {status !== 'unanswered' && (
@@ -92,6 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radii.round,
   },
+  compact: { minHeight: sizes.touchTarget, gap: 3 },
   fullWidth: { flexBasis: '100%' },
   name: { flexShrink: 1 },
 });

@@ -1,30 +1,59 @@
+import Snail from 'lucide-react-native/icons/snail';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SoundWave } from '@/components/SoundWave';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import type { ClipOptions } from '@/lib/audio/guitarClips';
 import type { Question } from '@/lib/earTraining/questions';
 import { getQuestionCue } from '@/locales/earTrainingText';
 import { radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-const WAVE_HEIGHT_FRACTION = 0.16;
+import { useIsCompact } from './useIsCompact';
 
-export function PromptPanel({ question, isPlaying }: { question: Question; isPlaying: boolean }) {
+const WAVE_HEIGHT_FRACTION = 0.15;
+
+interface PromptPanelProps {
+  question: Question;
+  isPlaying: boolean;
+  onReplay: (options: ClipOptions) => void;
+}
+
+export function PromptPanel({ question, isPlaying, onReplay }: PromptPanelProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompact();
 
   return (
     <View style={[styles.panel, { backgroundColor: colors.earTrainingFill }]}>
-      <SoundWave height={height * WAVE_HEIGHT_FRACTION} isMoving={isPlaying} />
       <View style={styles.texts}>
         <Text variant="headline" role="heading" isCentered>
           {t(`earTraining.exercises.${question.answer.type}.prompt`)}
         </Text>
-        <Text color="earTrainingText" isCentered>
+        <Text variant={isCompact ? 'callout' : 'body'} color="earTrainingText" isCentered>
           {getQuestionCue(question)}
         </Text>
+      </View>
+      <SoundWave height={height * WAVE_HEIGHT_FRACTION} isMoving={isPlaying} />
+      <View style={styles.buttons}>
+        <Button
+          icon={Volume2}
+          label={t('earTraining.replay')}
+          isCompact={isCompact}
+          onPress={() => onReplay({ isSlow: false })}
+        />
+        <Button
+          variant="secondary"
+          icon={Snail}
+          label={t('earTraining.playSlower')}
+          isCompact={isCompact}
+          onPress={() => onReplay({ isSlow: true })}
+          style={{ backgroundColor: colors.raisedFill }}
+        />
       </View>
     </View>
   );
@@ -33,11 +62,12 @@ export function PromptPanel({ question, isPlaying }: { question: Question; isPla
 const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.section,
-    padding: spacing.card,
+    justifyContent: 'space-evenly',
+    gap: spacing.small,
+    padding: spacing.small,
     borderRadius: radii.tile,
     borderCurve: 'continuous',
   },
-  texts: { gap: spacing.tiny },
+  texts: { gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.small },
 });

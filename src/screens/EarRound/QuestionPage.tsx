@@ -1,23 +1,20 @@
-import Snail from 'lucide-react-native/icons/snail';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Answer } from '@/lib/earTraining/answers';
 import type { Question } from '@/lib/earTraining/questions';
 import { isRoundComplete, type Round, scoreRound } from '@/lib/earTraining/round';
-import { getAnswerName, getExerciseTitle } from '@/locales/earTrainingText';
+import { getAnswerName } from '@/locales/earTrainingText';
 import { usePreference } from '@/stores/preferencesStore';
 import { spacing } from '@/themes/tokens';
 
 import { AnswerCard } from './AnswerCard';
 import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
-import { ButtonRow } from './ButtonRow';
 import { PromptPanel } from './PromptPanel';
 import { RoundProgress } from './RoundProgress';
+import { RoundScreen } from './RoundScreen';
 import { useQuestionAudio } from './useQuestionAudio';
 
 interface QuestionPageProps {
@@ -47,34 +44,17 @@ export function QuestionPage({ round, question, onAnswer, onNext }: QuestionPage
     return id === chosenAnswer.id ? 'wrong' : 'other';
   }
 
-  const footer = isAnswered ? (
+  const footer = (
     <Button
       label={t(isRoundComplete(round) ? 'earTraining.seeResults' : 'earTraining.next')}
+      variant={isAnswered ? 'primary' : 'secondary'}
+      isDisabled={!isAnswered}
       onPress={onNext}
     />
-  ) : (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        icon={Snail}
-        label={t('earTraining.playSlower')}
-        onPress={() => playDiagram(rightChoice.diagram, { isSlow: true })}
-      />
-      <Button
-        icon={Volume2}
-        label={t('earTraining.replay')}
-        onPress={() => playDiagram(rightChoice.diagram)}
-      />
-    </ButtonRow>
   );
 
   return (
-    <Screen
-      header="close"
-      title={getExerciseTitle(round.exercise)}
-      footer={footer}
-      contentStyle={styles.content}
-    >
+    <RoundScreen exercise={round.exercise} footer={footer} contentStyle={styles.content}>
       <RoundProgress questionIndex={round.questionIndex} score={scoreRound(round)} />
       {isAnswered ? (
         <AnswerCard
@@ -84,7 +64,11 @@ export function QuestionPage({ round, question, onAnswer, onNext }: QuestionPage
           isDescending={question.isDescending}
         />
       ) : (
-        <PromptPanel question={question} isPlaying={soundingChoice !== undefined} />
+        <PromptPanel
+          question={question}
+          isPlaying={soundingChoice !== undefined}
+          onReplay={(options) => playDiagram(rightChoice.diagram, options)}
+        />
       )}
       <View style={styles.choices}>
         {choices.map(({ choice, diagram }) => (
@@ -97,7 +81,7 @@ export function QuestionPage({ round, question, onAnswer, onNext }: QuestionPage
           />
         ))}
       </View>
-    </Screen>
+    </RoundScreen>
   );
 }
 

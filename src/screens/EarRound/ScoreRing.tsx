@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { getPolarPoint } from '@/lib/diagrams/svgPaths';
 import { QUESTION_COUNT } from '@/lib/earTraining/questions';
 import { accentColors } from '@/themes/tokens';
-import { useTheme } from '@/themes/useTheme';
 
-const SIZE = 164;
+const MISSED_OPACITY = 0.18;
+const SIZE = 156;
 const STROKE_WIDTH = 13;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 /** The part of a turn that each end of a segment leaves for its round cap and the gap. */
@@ -22,7 +22,6 @@ function createSegmentPath(segmentIndex: number): string {
 
 export function ScoreRing({ correctCount }: { correctCount: number }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   return (
     <View
@@ -36,7 +35,8 @@ export function ScoreRing({ correctCount }: { correctCount: number }) {
             key={segmentIndex}
             d={createSegmentPath(segmentIndex)}
             fill="none"
-            stroke={segmentIndex < correctCount ? accentColors.earTraining : colors.page}
+            stroke={accentColors.earTraining}
+            strokeOpacity={segmentIndex < correctCount ? 1 : MISSED_OPACITY}
             strokeWidth={STROKE_WIDTH}
             strokeLinecap="round"
           />

@@ -4,20 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatRow } from '@/components/StatRow';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { PASS_SCORE } from '@/lib/earTraining/history';
 import { type Exercise, getNextLevel } from '@/lib/earTraining/levels';
 import { QUESTION_COUNT } from '@/lib/earTraining/questions';
 import { type Round, scoreRound } from '@/lib/earTraining/round';
-import { getExerciseTitle } from '@/locales/earTrainingText';
 import { accentColors, radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-import { ButtonRow } from './ButtonRow';
+import { Breakdown } from './Breakdown';
 import { MistakeList } from './MistakeList';
+import { RoundScreen } from './RoundScreen';
 import { ScoreRing } from './ScoreRing';
 
 function getVerdictKey(correctCount: number) {
@@ -55,24 +53,29 @@ export function SummaryPage({ round, onStart, onDone }: SummaryPageProps) {
     return t('earTraining.advice.nextLevel', { level: nextLevel, description });
   }
 
-  const replayProps = { label: t('earTraining.playAgain'), onPress: () => onStart(exercise) };
+  const replayProps = {
+    label: t('earTraining.playAgain'),
+    onPress: () => onStart(exercise),
+    style: styles.button,
+  };
   const footer = nextLevel ? (
-    <ButtonRow>
+    <View style={styles.buttons}>
       <Button variant="secondary" {...replayProps} />
       <Button
         label={t('earTraining.nextLevel')}
         onPress={() => onStart({ ...exercise, level: nextLevel })}
+        style={styles.button}
       />
-    </ButtonRow>
+    </View>
   ) : (
-    <ButtonRow>
-      <Button variant="secondary" label={t('common.done')} onPress={onDone} />
+    <View style={styles.buttons}>
+      <Button variant="secondary" label={t('common.done')} onPress={onDone} style={styles.button} />
       <Button {...replayProps} />
-    </ButtonRow>
+    </View>
   );
 
   return (
-    <Screen header="close" title={getExerciseTitle(exercise)} footer={footer}>
+    <RoundScreen exercise={exercise} footer={footer}>
       <View style={[styles.panel, { backgroundColor: colors.earTrainingFill }]}>
         <ScoreRing correctCount={correctCount} />
         {isNewBest && (
@@ -91,8 +94,6 @@ export function SummaryPage({ round, onStart, onDone }: SummaryPageProps) {
             {getAdvice()}
           </Text>
         </View>
-      </View>
-      <Card>
         <StatRow
           stats={[
             { label: t('earTraining.stats.longestStreak'), value: longestStreak },
@@ -102,18 +103,17 @@ export function SummaryPage({ round, onStart, onDone }: SummaryPageProps) {
             },
           ]}
         />
-      </Card>
+      </View>
       {correctCount < QUESTION_COUNT && <MistakeList round={round} />}
-    </Screen>
+      <Breakdown round={round} />
+    </RoundScreen>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.medium,
+    gap: spacing.gutter,
     padding: 20,
     borderRadius: radii.tile,
     borderCurve: 'continuous',
@@ -128,5 +128,7 @@ const styles = StyleSheet.create({
     backgroundColor: accentColors.sounding,
   },
   badgeText: { color: accentColors.label },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  button: { flexGrow: 1 },
   texts: { gap: spacing.tiny },
 });

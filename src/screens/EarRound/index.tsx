@@ -31,6 +31,8 @@ export function EarRoundScreen({ navigation, route }: RootScreenProps<'EarRound'
     <>
       {question ? (
         <QuestionPage
+          // Each question starts scrolled to the top, which matters with large text.
+          key={round.questionIndex}
           round={round}
           question={question}
           onAnswer={submitAnswer}

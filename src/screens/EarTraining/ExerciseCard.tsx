@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Guitar from 'lucide-react-native/icons/guitar';
 import Layers from 'lucide-react-native/icons/layers';
+import Music from 'lucide-react-native/icons/music';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useTheme } from '@/themes/useTheme';
 import { LevelButton } from './LevelButton';
 
 const ICONS: Record<ExerciseType, LucideIcon> = {
-  interval: ChevronsUpDown,
+  interval: Music,
   chord_quality: Layers,
   note_on_string: Guitar,
 };

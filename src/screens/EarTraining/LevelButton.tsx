@@ -55,14 +55,14 @@ export function LevelButton({ exercise, bestScore, isRecommended, onPress }: Lev
         <Text variant="label" style={textStyle}>
           {t('earTraining.level', { level })}
         </Text>
-        {isPassed && <CircleCheck size={15} color={colors.successText} />}
+        {isPassed && <CircleCheck size={14} color={colors.successText} />}
         {isRecommended && <Play size={12} color={accentColors.label} fill={accentColors.label} />}
       </View>
       <Text variant="caption" color="secondaryText" style={[styles.name, textStyle]}>
         {name}
       </Text>
       {bestScore !== null && (
-        <Text variant="caption" isTabular style={textStyle}>
+        <Text variant="caption" style={textStyle}>
           {t('earTraining.bestScore', { score: t('earTraining.score', score) })}
         </Text>
       )}

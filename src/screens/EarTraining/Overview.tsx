@@ -18,7 +18,6 @@ const WAVE_HEIGHT = 56;
 /** `sessions` are oldest first. Slots for the rounds still to come are empty. */
 function ScoreChart({ sessions }: { sessions: readonly EarSession[] }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const scores = sessions.map(({ correct }) => correct);
 
   return (
@@ -32,7 +31,8 @@ function ScoreChart({ sessions }: { sessions: readonly EarSession[] }) {
         const score = scores[slotIndex];
         const height = ((score ?? 0) / QUESTION_COUNT) * CHART_HEIGHT;
         return (
-          <View key={slotIndex} style={[styles.slot, { backgroundColor: colors.page }]}>
+          <View key={slotIndex} style={styles.slot}>
+            <View style={[StyleSheet.absoluteFill, styles.bar, styles.track]} />
             {score !== undefined && <View style={[styles.bar, { height }]} />}
           </View>
         );
@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   chart: { height: CHART_HEIGHT, flexDirection: 'row', justifyContent: 'space-between' },
-  slot: { width: '3%', justifyContent: 'flex-end', borderRadius: radii.round, overflow: 'hidden' },
+  slot: { width: '3%', justifyContent: 'flex-end' },
+  track: { opacity: 0.18 },
   bar: {
     minHeight: MIN_BAR_HEIGHT,
     borderRadius: radii.round,

@@ -1,11 +1,12 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useStopDiagramOnBlur } from '@/hooks/useDiagramPlayback';
 import { EXERCISE_TYPES } from '@/lib/earTraining/answers';
 import type { RootScreenProps } from '@/navigation/routes';
+import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
 import { useEarHistoryStore } from '@/stores/earHistoryStore';
 import { spacing } from '@/themes/tokens';
 
@@ -18,7 +19,10 @@ export function EarTrainingScreen({ navigation }: RootScreenProps<'EarTraining'>
   const { t } = useTranslation();
   const history = useEarHistoryStore((state) => state.value);
   const isLoaded = useEarHistoryStore((state) => state.isLoaded);
-  useStopDiagramOnBlur();
+  const stopDiagram = useDiagramPlaybackStore((state) => state.stopDiagram);
+
+  // Not on blur, which arrives after a new round has started playing its first question.
+  useEffect(() => () => stopDiagram(), [stopDiagram]);
 
   return (
     <Screen header="back" title={t('earTraining.title')} contentStyle={styles.content}>

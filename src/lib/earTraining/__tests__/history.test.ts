@@ -10,7 +10,7 @@ import {
   historySchema,
   MAX_SESSION_COUNT,
 } from '../history';
-import { advanceRound, answerQuestion, scoreRound } from '../round';
+import { advanceRound, answerQuestion, scoreRound, tallyAnswers } from '../round';
 import { listWeakSpots } from '../weakSpots';
 
 const EXERCISE = { type: 'interval', level: 1 };
@@ -61,6 +61,14 @@ describe('a round', () => {
       streak: 1,
       longestStreak: 3,
     });
+  });
+
+  it('tallies each answer, with the missed one last', () => {
+    const tallies = tallyAnswers(playRound(0, [false, ...Array(9).fill(true)]));
+    const { answer } = round.questions[0];
+    const questionCount = round.questions.filter((other) => other.answer.id === answer.id).length;
+    expect(tallies.at(-1)).toEqual({ answer, questionCount, correctCount: questionCount - 1 });
+    expect(tallies.reduce((sum, tally) => sum + tally.questionCount, 0)).toBe(10);
   });
 
   it('extends the streak of the preceding round', () => {

@@ -97,7 +97,7 @@ describe('a round', () => {
     expect(await detectInterval(app)).toBe(chosenName);
 
     await pressControl('Next level');
-    expect(screen.getByText('Intervals · Level 2')).toBeOnTheScreen();
+    expect(screen.getByText('Level 2')).toBeOnTheScreen();
     expect(screen.getByText('Streak 6')).toBeOnTheScreen();
 
     await renderApp({ isOnline: false });
@@ -115,7 +115,7 @@ describe('a round', () => {
     const { durationSeconds } = app.audio.controls.getSoundingPlayer();
     await act(async () => app.audio.controls.finishClip());
 
-    await pressControl('Hear it again');
+    await pressControl('Replay');
     expect(await detectNotes(app)).toEqual(notes);
     await pressControl('Slower');
     const slowPlayer = await waitFor(() => app.audio.controls.getSoundingPlayer());
@@ -146,13 +146,16 @@ describe('a round', () => {
       app.scope
         .getInstance(createPreferencesStore)
         .getState()
-        .updateValue((preferences) => ({ ...preferences, preferFlats: true })),
+        .updateValue((value) => ({
+          ...value,
+          preferences: { ...value.preferences, preferFlats: true },
+        })),
     );
     await pressControl(/^Note on string, level 3/);
 
     const [openMidi] = await detectNotes(app);
     const stringName = { 40: 'low E', 45: 'A', 50: 'D', 55: 'G', 59: 'B', 64: 'high E' }[openMidi];
-    expect(screen.getByText(`First you hear the open ${stringName} string`)).toBeOnTheScreen();
+    expect(screen.getByText(`Open ${stringName} string first, then the note`)).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/^[A-G]♭$/).length).toBeGreaterThan(0);
     expect(screen.queryByLabelText(/♯/)).toBeNull();
   });
@@ -164,7 +167,7 @@ describe('a round', () => {
     expect(await screen.findByText('Couldn’t play that. Try again.')).toBeOnTheScreen();
 
     app.audio.controls.setStorageFull(false);
-    await pressControl('Hear it again');
+    await pressControl('Replay');
     expect(await detectInterval(app)).toMatch(INTERVAL_LABEL);
   });
 });
@@ -176,7 +179,7 @@ describe('leaving', () => {
     await pressControl('Close');
     await pressControl('Cancel');
     expect(await screen.findByText('Question 2 of 10')).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByText('Leave this round?')).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText('Leave this round?').length).toBe(0));
 
     await detectNotes(app);
     await pressControl('Close');
