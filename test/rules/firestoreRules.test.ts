@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import {
@@ -7,14 +6,17 @@ import {
   initializeTestEnvironment,
 } from '@firebase/rules-unit-testing';
 import { MAX_TITLE_LENGTH } from '@fretside/core';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
   collection,
   collectionGroup,
+  connectFirestoreEmulator,
   deleteDoc,
   deleteField,
   doc,
   getDoc,
   getDocs,
+  getFirestore,
   orderBy,
   query,
   serverTimestamp,
@@ -22,9 +24,10 @@ import {
   setLogLevel,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import { paths } from '../../functions/src/runtime/paths';
+import { createTestContext } from '../support/serverContext';
 
 const OWNER = 'owner-uid';
 const OTHER_USER = 'other-uid';
@@ -91,14 +94,20 @@ function listDocuments(uid) {
   };
 }
 
+/** The Admin SDK bypasses the rules, as the functions do. */
+const server = createTestContext();
 let environment;
 const databases = {};
 
-function runAsServer(operation) {
-  return environment.withSecurityRulesDisabled((context) => operation(context.firestore()));
-}
+const seedDocument = (path, data) => server.firestore.doc(path).set(data);
 
-const seedDocument = (path, data) => runAsServer((database) => setDoc(doc(database, path), data));
+/** Uses the Lite SDK, as the app does. The full SDK reopens its stream after each refusal. */
+function connectClient(uid) {
+  const database = getFirestore(initializeApp({ projectId: server.projectId }, uid ?? 'visitor'));
+  const { host, port } = environment.emulators.firestore;
+  connectFirestoreEmulator(database, host, port, uid ? { mockUserToken: { sub: uid } } : {});
+  return database;
+}
 
 /** Tries all five operations on a document, and returns those that the rules allowed. */
 async function listAllowedOperations(database, { path, data, update }) {
@@ -110,7 +119,7 @@ async function listAllowedOperations(database, { path, data, update }) {
       (error) => expect(error.code).toBe('permission-denied'),
     );
 
-  await runAsServer((server) => deleteDoc(doc(server, path)));
+  await server.firestore.doc(path).delete();
   await attempt('create', setDoc(reference, data));
   await seedDocument(path, data);
   await attempt('get', getDoc(reference));
@@ -123,18 +132,19 @@ async function listAllowedOperations(database, { path, data, update }) {
 beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+    projectId: server.projectId,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
-  databases.visitor = environment.unauthenticatedContext().firestore();
-  for (const uid of [OWNER, OTHER_USER, DELETED_USER]) {
-    databases[uid] = environment.authenticatedContext(uid).firestore();
-  }
+  databases.visitor = connectClient(null);
+  for (const uid of [OWNER, OTHER_USER, DELETED_USER]) databases[uid] = connectClient(uid);
   await seedDocument(paths.user(OWNER), USER);
   await seedDocument(paths.user(OTHER_USER), USER);
 });
 
-afterAll(() => environment.cleanup());
+afterAll(async () => {
+  await Promise.all(Object.values(databases).map(({ app }) => deleteApp(app)));
+  await server.dispose();
+});
 
 describe.each(Object.entries(listDocuments(OWNER)))('%s', (name, document) => {
   it(`allows the owner: ${document.allowed.join(', ') || 'nothing'}`, async () => {

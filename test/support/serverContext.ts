@@ -18,6 +18,7 @@ export function createTestContext() {
   let nowMs = Date.now();
 
   return {
+    projectId,
     firestore: getFirestore(app),
     auth: getAuth(app),
     logger: {

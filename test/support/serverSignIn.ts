@@ -4,11 +4,16 @@ import jwt from 'jsonwebtoken';
 
 import { createAuthFunctions } from '../../functions/src/auth/authFunctions';
 import { getCallerAddress } from '../../functions/src/auth/callerAddress';
+import { createInvite, generateInviteCode } from '../../functions/src/auth/inviteCodes';
 
 export const HASH_KEY = 'test-hash-key';
 
 export function createEmail(): string {
   return `${randomUUID()}@example.com`;
+}
+
+export function getWrongCode(code: string): string {
+  return code === '000000' ? '000001' : '000000';
 }
 
 let addressCount = 0;
@@ -53,5 +58,21 @@ export function createSignInHarness(context) {
     return submitCode({ email, code: await receiveCode(email, inviteCode), preferences });
   }
 
-  return { requestCode, verifyCode, sendMail, listMails, receiveCode, submitCode, signIn };
+  async function createTestInvite(overrides = {}) {
+    const invite = { maxUses: 5, uses: 0, expiresAt: null, grantsCredits: 20, ...overrides };
+    const id = generateInviteCode();
+    await createInvite(context.firestore, { id, ...invite });
+    return id;
+  }
+
+  return {
+    requestCode,
+    verifyCode,
+    sendMail,
+    listMails,
+    receiveCode,
+    submitCode,
+    signIn,
+    createTestInvite,
+  };
 }
