@@ -101,7 +101,7 @@ function reduceStaleEvent(state: HandsFreeState, event: PhaseEvent): HandsFreeSt
   return { ...state, exchange: event.result.exchange, cardIndex: 0 };
 }
 
-/** The hands-free state machine; see docs/hands-free.md. */
+/** The hands-free state machine: listening > sending > speaking > playing > listening. */
 export function reduceHandsFree(state: HandsFreeState, event: HandsFreeEvent): HandsFreeState {
   const { phase } = state;
   const isOutputPhase = phase.type === 'speaking' || phase.type === 'playing';

@@ -8,7 +8,7 @@ export const handsFree = {
     hint: 'Prop up your phone and play. Your tutor ignores the guitar and answers your voice.',
     examplesTitle: 'Try asking',
     examples: ['Is there an easier F?', 'What can I solo with in A?'],
-    commandsTitle: 'These are free',
+    commandsTitle: 'Free commands',
     costs: 'A question uses {{voice}} credits. Only speech is sent.',
   },
   say: 'Say',
@@ -44,7 +44,7 @@ export const handsFree = {
     requested: { title: 'Paused', message: 'The microphone is off.' },
     ignoredSpeech: {
       title: 'Paused',
-      message: 'That talk wasn’t for your tutor, so the microphone is off. No charge.',
+      message: 'We heard voices but no question, so the microphone is off. No charge.',
     },
   },
   ends: {
@@ -52,7 +52,7 @@ export const handsFree = {
     planRequired: { title: 'Your plan has ended', message: 'Pick a plan to keep asking.' },
     outOfCredits: {
       title: 'Not enough credits',
-      message: 'A spoken question uses {{voice}}. Top up to keep asking.',
+      message: 'A spoken question uses {{voice}} credits. Top up to keep asking.',
     },
     unblocked: { title: 'Ready when you are', message: 'You can ask again now.' },
     idle: {

@@ -1,5 +1,4 @@
 import { TURN_COSTS } from '@fretside/core';
-import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,11 +27,8 @@ export function Introduction() {
           {t('handsFree.intro.examplesTitle')}
         </Text>
         {t('handsFree.intro.examples', { returnObjects: true }).map((text) => (
-          <View key={text} style={[styles.example, { backgroundColor: colors.text }]}>
-            <Mic size={18} color={colors.invertedText} />
-            <Text variant="title" color="invertedText" style={styles.exampleText}>
-              {text}
-            </Text>
+          <View key={text} style={[styles.example, { backgroundColor: colors.fill }]}>
+            <Text variant="title">{t('handsFree.question', { text })}</Text>
           </View>
         ))}
       </View>
@@ -60,16 +56,12 @@ const styles = StyleSheet.create({
   section: { gap: spacing.small },
   example: {
     alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.small,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.medium,
     borderRadius: radii.tile,
     borderBottomLeftRadius: spacing.tiny,
     borderCurve: 'continuous',
   },
-  exampleText: { flexShrink: 1 },
-  commands: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
-  command: { minWidth: '50%' },
+  commands: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, paddingRight: 0 },
+  command: { width: '50%' },
 });

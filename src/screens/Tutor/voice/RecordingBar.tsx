@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Waveform } from '@/components/Waveform';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useRecordingStore } from '@/stores/tutor/recordingStore';
 import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -40,6 +41,8 @@ export function RecordingBar() {
   const { width: windowWidth } = useWindowDimensions();
   const isCapturing = useRecordingStore(({ status }) => status === 'recording');
   const cancelRecording = useRecordingStore((state) => state.cancelRecording);
+  // A phone that locks itself would discard the recording.
+  useKeepAwake();
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.fill }]}>
