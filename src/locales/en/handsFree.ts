@@ -24,7 +24,7 @@ export const handsFree = {
   statuses: {
     starting: { title: 'Getting ready', hint: 'Turning the microphone on.' },
     listening: { title: 'Listening', hint: 'Keep playing. Ask whenever you like.' },
-    hearing: { title: 'Hearing you', hint: 'Pause when you’ve finished.' },
+    hearing: { title: 'Hearing you', hint: 'Go on, finish your question.' },
     heard: { title: 'Heard you', hint: 'One moment.' },
     thinking: { title: 'Thinking', hint: 'Your answer is on its way.' },
     speaking: { title: 'Speaking', hint: 'Listening again right after this.' },

@@ -38,7 +38,7 @@ export function Introduction() {
         </Text>
         <Card style={styles.commands}>
           {COMMANDS.map((command) => (
-            <Text key={command} variant="label" style={styles.command}>
+            <Text key={command} variant="callout" style={styles.command}>
               {t('handsFree.question', { text: t(`handsFree.commands.${command}`) })}
             </Text>
           ))}
