@@ -5,6 +5,7 @@ import type { Display } from '@/services/display';
 
 import type { BackendProfile } from './backendProfiles';
 import { createBrowserAudioServices } from './browserAudio';
+import { createTextScaler } from './browserTextScale';
 import { createEmulatorClients } from './emulatorClients';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeConnectivity } from './fakeConnectivity';
@@ -30,7 +31,13 @@ export function createBrowserServices(profile: BackendProfile) {
       connectivity,
       display: browserDisplay,
     },
-    controls: { audio: audioControls, backend, billing: billing.controls, connectivity },
+    controls: {
+      audio: audioControls,
+      backend,
+      billing: billing.controls,
+      connectivity,
+      setTextScale: createTextScaler(),
+    },
   };
 }
 

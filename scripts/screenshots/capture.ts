@@ -41,6 +41,13 @@ export async function createCapturer(page: Page) {
     await page.screenshot({ path: resolveProjectPath('screenshots', `${fileName}.png`) });
   }
 
+  async function saveLargeTextImage(fileName: string, device: Device) {
+    await emulateDevice(device, 'light');
+    await page.evaluate(() => fretsideDev.setTextScale(2));
+    await saveImage(fileName, device, 'light');
+    await page.evaluate(() => fretsideDev.setTextScale(1));
+  }
+
   await emulateDevice(DEVICES.phone, 'light');
 
   return async function capture(name: string, { isMainScreen, isLandscape }: CaptureOptions = {}) {
@@ -53,9 +60,9 @@ export async function createCapturer(page: Page) {
         isLandscape ? DEVICES.smallLandscape : DEVICES.small,
         'light',
       );
+      await saveLargeTextImage(`${name}.large-text`, device);
     }
     await emulateDevice(DEVICES.phone, 'light');
-    // react-native-web misses a colour scheme change that arrives during a render.
     await page.waitForTimeout(SETTLE_MS / 2);
   };
 }

@@ -7,12 +7,12 @@ export interface SceneContext {
   /** Presses the topmost visible control with this label. */
   press: (label: string | RegExp) => Promise<void>;
   waitForText: (text: string | RegExp) => Promise<void>;
-  /** Saves `<name>.light.png` and `<name>.dark.png`, and `<name>.small.png` for a main screen. */
+  /** Saves `<name>.light.png` and `<name>.dark.png`. */
   capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }
 
 export interface CaptureOptions {
-  /** Also captures at 320x568. */
+  /** Also saves `<name>.small.png` at 320x568, and `<name>.large-text.png` at 200% text size. */
   isMainScreen?: boolean;
   isLandscape?: boolean;
 }

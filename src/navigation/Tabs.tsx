@@ -50,6 +50,7 @@ export function Tabs({ navigation }: RootScreenProps<'Tabs'>) {
           ),
           tabBarActiveTintColor: colors.text,
           tabBarInactiveTintColor: colors.secondaryText,
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: {
             fontSize: 11,
