@@ -2,20 +2,23 @@ import { closeSync, openSync, writeSync } from 'node:fs';
 
 import { createFeatureExtractor, FEATURE_COUNT } from '../../src/lib/audio/utterance/features';
 import { LOOKAHEAD_STEP_COUNT } from '../../src/lib/audio/utterance/network';
-import { MIXTURE_STEP_COUNT, renderMixture } from './mixture';
+import { MIXTURE_STEP_COUNT, type MixtureRecipe, renderMixture } from './mixture';
 import { createRandom } from './random';
 import type { Sources } from './sources';
+
+type DatasetRecipe = MixtureRecipe & { firstSeed: number; mixtureCount: number };
 
 /** Features are stored as int8 multiples of 1 / FEATURE_SCALE. fit.py has the same constant. */
 const FEATURE_SCALE = 20;
 const ROW_LENGTH = FEATURE_COUNT + 1;
 
 /** Writes an int8 array indexed by mixture and step. A row is the app's features, then the label. */
-export function writeDataset(path: string, sources: Sources, firstSeed: number, count: number) {
+export function writeDataset(path: string, sources: Sources, recipe: DatasetRecipe) {
+  const { firstSeed, mixtureCount } = recipe;
   const file = openSync(path, 'w');
   const rows = new Int8Array(MIXTURE_STEP_COUNT * ROW_LENGTH);
-  for (let seed = firstSeed; seed < firstSeed + count; seed++) {
-    const { samples, labels } = renderMixture(sources, createRandom(seed));
+  for (let seed = firstSeed; seed < firstSeed + mixtureCount; seed++) {
+    const { samples, labels } = renderMixture(sources, recipe, createRandom(seed));
     let stepIndex = 0;
     createFeatureExtractor((features) => {
       const offset = stepIndex * ROW_LENGTH;

@@ -201,3 +201,43 @@ export function composeScore(durationSeconds: number, random: Random): NoteEvent
   }
   return notes;
 }
+
+/**
+ * Returns a long slide on the low strings: down, up, or there and back. Its pitch range and
+ * contour are those of a man's voice.
+ */
+export function composeSlide(random: Random): NoteEvent[] {
+  const durationSeconds = random.drawUniform(0.25, 1.1);
+  const lowNote = random.drawInteger(37, 50);
+  const interval = random.drawUniform(3, 15);
+  const turnProgress = random.drawUniform(0.3, 0.7);
+  const getTriangle = (progress: number) =>
+    Math.min(progress / turnProgress, (1 - progress) / (1 - turnProgress));
+  const getHeight = random.drawItem<(progress: number) => number>([
+    (progress) => progress,
+    (progress) => 1 - progress,
+    getTriangle,
+    (progress) => 1 - getTriangle(progress),
+  ]);
+  const delaySeconds = random.drawItem([0, 0.2, 0.4]) * durationSeconds;
+  const exponent = random.drawLogUniform(0.7, 1.6);
+  const isFretted = random.drawBoolean(0.6);
+  const getBend = (seconds: number) => {
+    const progress = (seconds - delaySeconds) / (durationSeconds - delaySeconds);
+    const semitones = interval * (getHeight(Math.max(0, Math.min(1, progress))) ** exponent - 0.5);
+    return isFretted ? Math.round(semitones) : semitones;
+  };
+  const stroke = {
+    startSeconds: 0,
+    durationSeconds,
+    gain: 1,
+    getBend,
+    mutingSeconds: random.drawBoolean(0.4) ? random.drawUniform(0.15, 0.6) : 0,
+    attackSeconds: random.drawBoolean(0.5) ? random.drawLogUniform(0.01, 0.2) : 0,
+  };
+  const intervals = random.drawItem([[0], [0], [0], [0, 5], [0, 7], [0, 7, 12], [0, 7, 12, 16]]);
+  return intervals.map((offset) => ({
+    ...stroke,
+    midiNote: lowNote + Math.round(interval / 2) + offset,
+  }));
+}

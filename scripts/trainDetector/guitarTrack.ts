@@ -1,7 +1,7 @@
 import { RECORDING_SAMPLE_RATE as SAMPLE_RATE } from '@fretside/core';
 
 import { applyGuitarEffects } from './effects';
-import { composeScore, type NoteEvent } from './guitarScore';
+import { composeScore, composeSlide, type NoteEvent } from './guitarScore';
 import type { Random } from './random';
 import {
   applyFades,
@@ -16,7 +16,12 @@ import {
 import type { Instrument, Sources } from './sources';
 
 /** Returns `length` samples of recorded or sequenced playing. */
-export function renderGuitarTrack(length: number, sources: Sources, random: Random): Float32Array {
+export function renderGuitarTrack(
+  length: number,
+  sources: Sources,
+  hasSlides: boolean,
+  random: Random,
+): Float32Array {
   const track = new Float32Array(length);
   const startIndex = random.drawBoolean(0.5) ? random.drawInteger(0, length / 4) : 0;
   const endIndex = random.drawBoolean(0.2) ? random.drawInteger(length / 2, length) : length;
@@ -28,6 +33,7 @@ export function renderGuitarTrack(length: number, sources: Sources, random: Rand
     mixSequence(playing, sources, random);
   }
   applyFades(playing, 0, random.drawLogUniform(0.02, 1));
+  if (hasSlides) mixSlides(track, sources, random);
   applyGuitarEffects(track, random);
   return track;
 }
@@ -62,6 +68,31 @@ function mixSequence(track: Float32Array, sources: Sources, random: Random): voi
       const noise = renderStringNoise(sources, random);
       mixSamples(track, noise, noiseOffset, random.drawLogUniform(0.04, 0.7));
     }
+  }
+}
+
+/** Adds a slide every few seconds, which mostly interrupts the other playing. */
+function mixSlides(track: Float32Array, sources: Sources, random: Random): void {
+  const rms = computeRms(track);
+  const instrument = random.drawItem(sources.guitars);
+  for (let offset = random.drawInteger(0, 2 * SAMPLE_RATE); offset < track.length;) {
+    const events = composeSlide(random);
+    const slide = new Float32Array(convertToSampleCount(events[0]!.durationSeconds + 0.07));
+    for (const event of events) mixSamples(slide, renderNote(instrument, event, random), 0);
+    applyFilter(slide, { type: 'lowPass', frequencyHz: random.drawLogUniform(400, 6000) });
+    if (random.drawBoolean(0.5)) {
+      const gain = random.drawLogUniform(0.05, 1) * computeRms(slide);
+      mixSamples(slide, renderStringNoise(sources, random), 0, gain);
+      applyFades(slide, 0, 0.03);
+    }
+    if (random.drawBoolean(0.7)) {
+      const pauseOffset = Math.max(0, offset - random.drawInteger(0, SAMPLE_RATE / 2));
+      const interrupted = track.slice(pauseOffset, offset + slide.length);
+      applyFades(interrupted, 0.03, 0.005);
+      mixSamples(track, interrupted, pauseOffset, -1);
+    }
+    mixSamples(track, slide, offset, (random.drawLogUniform(0.3, 1.8) * rms) / computeRms(slide));
+    offset += slide.length + random.drawInteger(SAMPLE_RATE / 2, 4 * SAMPLE_RATE);
   }
 }
 

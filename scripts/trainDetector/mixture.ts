@@ -17,12 +17,14 @@ import {
 import type { Sources } from './sources';
 import { renderSpeechTrack } from './speechTrack';
 
+export type MixtureRecipe = { speechProbability: number; hasSlides: boolean };
+
 export const MIXTURE_STEP_COUNT = 200;
 const LENGTH = MIXTURE_STEP_COUNT * STEP_LENGTH;
 
 /** Returns 8 s as a phone in a room would record it, and one speech label per step. */
-export function renderMixture(sources: Sources, random: Random) {
-  const hasSpeech = random.drawBoolean(0.62);
+export function renderMixture(sources: Sources, recipe: MixtureRecipe, random: Random) {
+  const hasSpeech = random.drawBoolean(recipe.speechProbability);
   const hasGuitar = random.drawBoolean(hasSpeech ? 0.82 : 0.92);
   const { samples, labels } = hasSpeech
     ? renderSpeechTrack(LENGTH, sources, random)
@@ -34,7 +36,7 @@ export function renderMixture(sources: Sources, random: Random) {
     mixSamples(samples, track, offset, gain);
   };
   if (hasGuitar) {
-    const guitar = renderGuitarTrack(LENGTH, sources, random);
+    const guitar = renderGuitarTrack(LENGTH, sources, recipe.hasSlides, random);
     applyFilter(guitar, { type: 'highPass', frequencyHz: random.drawUniform(50, 160) });
     mixAtLevel(guitar, hasSpeech ? -15 : -5, 5);
   }

@@ -32,6 +32,8 @@ const manifestSchema = z.array(
 
 /** The ESC-10 classes (CC BY) except the crying baby, by target number. ESC-50 is CC BY-NC. */
 const ESC10_PATTERN = /-(0|1|10|11|12|21|38|40|41)\.wav$/;
+/** The originals of these ESC-10 clips are under the CC Sampling Plus licence. */
+const ESC10_EXCLUDED_PATTERN = /\/(1-40730|2-96460)-/;
 /** The TONE3000 clips of named contributors. The others may share a guitar with the corpus. */
 const TONE3000_CONTRIBUTED_PATTERN = /(Thrash|Decapitated) - Guitar\.wav$/;
 const OTHER_INSTRUMENT_NAMES = ['bass-electric', 'harp', 'piano', 'cello', 'violin'];
@@ -100,7 +102,9 @@ export function loadSources(options: SourceOptions) {
         .filter((entry) => entry.kind === 'playing' && entry.source !== 'tone3000')
         .map((entry) => decodeCorpusFile(entry.file)),
     ],
-    environmentSounds: loadFiles('ESC-50/audio', ESC10_PATTERN),
+    environmentSounds: decode(
+      listFiles('ESC-50/audio', ESC10_PATTERN).filter((path) => !ESC10_EXCLUDED_PATTERN.test(path)),
+    ),
   };
 }
 
