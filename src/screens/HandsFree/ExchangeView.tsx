@@ -21,6 +21,8 @@ const ANSWER_TEXT_HEIGHT = 90;
 
 const MAX_TITLE_SIZES = { regular: 64, compact: 44 };
 const MIN_TITLE_SIZE = 24;
+/** Keeps the question and the caption smaller than the title. */
+const MAX_CAPTION_SCALE = 1.4;
 /** Of Inter Bold, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.62;
 const ACTIONS_WIDTH = 2 * (sizes.touchTarget + spacing.small);
@@ -59,7 +61,7 @@ function LargeCard({ card, caption, hasTextBelow }: LargeCardProps) {
         </Text>
         <DiagramActions diagram={card} isLive />
       </View>
-      <Text color="secondaryText" style={styles.caption}>
+      <Text color="secondaryText" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
         {caption}
       </Text>
       <DiagramView diagram={card} width={width} height={height} />
@@ -90,7 +92,11 @@ export function ExchangeView({ exchange, cardIndex, isSpoken }: ExchangeViewProp
 
   return (
     <View style={styles.exchange}>
-      <Text color="secondaryText" numberOfLines={isCompact && card ? 1 : 2}>
+      <Text
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        numberOfLines={isCompact && card ? 1 : 2}
+      >
         {t('handsFree.question', { text: question })}
       </Text>
       {card && <LargeCard card={card} caption={getCaption(card)} hasTextBelow={!isSpoken} />}
