@@ -132,9 +132,10 @@ export function reduceHandsFree(state: HandsFreeState, event: HandsFreeEvent): H
     case 'blockerChanged':
       return applyBlocker(state, event.blocker);
     case 'voiceRepliesChanged': {
-      const nextState = { ...state, hasVoiceReplies: event.hasVoiceReplies };
-      const isMuted = state.hasVoiceReplies && !event.hasVoiceReplies;
-      return isMuted && phase.type === 'speaking' ? startListening(nextState) : nextState;
+      const { hasVoiceReplies } = event;
+      if (hasVoiceReplies === state.hasVoiceReplies) return state;
+      const nextState = { ...state, hasVoiceReplies };
+      return !hasVoiceReplies && phase.type === 'speaking' ? startListening(nextState) : nextState;
     }
     case 'cardSoundChanged':
       return applyCardSound(state, event.isCardSounding);

@@ -94,6 +94,15 @@ describe('a turn', () => {
   });
 });
 
+test.each([
+  [{ type: 'inputChanged', isSpeechInProgress: false }],
+  [{ type: 'voiceRepliesChanged', hasVoiceReplies: true }],
+  [createBlocker(null)],
+])('%j changes nothing, and keeps the identity of the state', (event) => {
+  const state = createListeningState();
+  expect(applyEvents(state, event)).toBe(state);
+});
+
 describe('commands', () => {
   const [firstCard, secondCard, lastCard] = CHORD_EXCHANGE.cards;
 
