@@ -7,10 +7,13 @@ import {
   type Voicing,
 } from '@fretside/core';
 
+import { getPositionKey, type NeckPosition } from '@/lib/diagrams/neckGeometry';
+
 import { i18n } from './i18n';
 
 const { t } = i18n;
 const SEPARATOR = ' · ';
+const NO_BREAK_SPACE = '\u00A0';
 const STRING_KEYS = ['lowE', 'a', 'd', 'g', 'b', 'highE'] as const;
 const MAX_TITLE_NOTE_COUNT = 4;
 /** More notes than this fit a card's footer only without separators. */
@@ -61,13 +64,21 @@ export function getDiagramTitle(diagram: ResolvedDiagram): string {
   }
 }
 
-function getVoicingCaption({ tags, cagedShape, difficulty, frets }: Voicing): string {
-  const difficultyText = t(`diagrams.difficulties.${difficulty}`);
-  if (tags.includes('open')) return joinParts(t('diagrams.openPosition'), difficultyText);
-  const positionText = cagedShape
-    ? t('diagrams.shape', { shape: cagedShape })
-    : formatFret(Math.min(...frets.filter((fret) => fret > 0)));
-  return joinParts(positionText, tags.includes('barre') ? t('diagrams.barre') : difficultyText);
+function getVoicingForm({ tags, cagedShape, frets }: Voicing): string {
+  if (tags.includes('open')) return t('diagrams.openPosition');
+  const frettedFrets = frets.filter((fret) => fret > 0);
+  // To a player, "E shape" means the six-string barre, which the small F avoids.
+  if (cagedShape === 'E' && frettedFrets.length === 4) return t('diagrams.fourStrings');
+  if (cagedShape) return t('diagrams.shape', { shape: cagedShape });
+  return formatFret(Math.min(...frettedFrets));
+}
+
+function getVoicingCaption(voicing: Voicing): string {
+  const isBarre = voicing.tags.includes('barre') && !voicing.tags.includes('open');
+  return joinParts(
+    getVoicingForm(voicing),
+    isBarre ? t('diagrams.barre') : t(`diagrams.difficulties.${voicing.difficulty}`),
+  );
 }
 
 export function getDiagramCaption(diagram: ResolvedDiagram): string {
@@ -87,7 +98,7 @@ export function getDiagramCaption(diagram: ResolvedDiagram): string {
     case 'triad':
       return joinParts(
         t(`diagrams.inversions.${diagram.inversion}`),
-        diagram.stringSet.split('').join(' '),
+        diagram.stringSet.split('').join(NO_BREAK_SPACE),
       );
     case 'shape':
       return diagram.noteNames.join(SEPARATOR);
@@ -125,7 +136,7 @@ export function getDiagramSummary(diagram: ResolvedDiagram): string {
     case 'neck':
       // A short note map has its notes in the title.
       if (diagram.type === 'note_map' && diagram.noteNames.length <= MAX_TITLE_NOTE_COUNT) {
-        return t('diagrams.placeCount', { count: diagram.markers.length });
+        return t('diagrams.positionCount', { count: diagram.markers.length });
       }
       return joinNames(diagram.noteNames);
     case 'progression':
@@ -139,11 +150,21 @@ export function getDiagramSummary(diagram: ResolvedDiagram): string {
   }
 }
 
-/** Names a string and fret for a screen reader; `fret` may be `MUTED_FRET`. */
-export function describePosition({ stringIndex, fret }: { stringIndex: number; fret: number }) {
+/** An interpolation takes about 35 µs without a JIT, and one neck needs up to 300. */
+const positionDescriptions = new Map<string, string>();
+
+function translatePosition({ stringIndex, fret }: NeckPosition): string {
   const string = t(`diagrams.spoken.strings.${STRING_KEYS[stringIndex]!}`);
   if (fret === MUTED_FRET) return t('diagrams.spoken.muted', { string });
   return t(fret === 0 ? 'diagrams.spoken.open' : 'diagrams.spoken.fretted', { string, fret });
+}
+
+/** Names a string and fret for a screen reader; `fret` may be `MUTED_FRET`. */
+export function describePosition(position: NeckPosition): string {
+  const key = getPositionKey(position);
+  const description = positionDescriptions.get(key) ?? translatePosition(position);
+  positionDescriptions.set(key, description);
+  return description;
 }
 
 export function describeStrum(slots: readonly StrumSlot[]): string {

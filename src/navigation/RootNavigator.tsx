@@ -63,11 +63,11 @@ export function RootNavigator() {
           <Stack.Screen name="Metronome" component={MetronomeScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Chords" component={ChordsScreen} />
           <Stack.Screen name="ChordDetail" component={ChordDetailScreen} />
-          <Stack.Screen name="Scales" component={ScalesScreen} />
+          <Stack.Screen name="Scales" component={ScalesScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Shapes" component={ShapesScreen} />
-          <Stack.Screen name="Identifier" component={IdentifierScreen} />
+          <Stack.Screen name="Identifier" component={IdentifierScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Circle" component={CircleScreen} />
-          <Stack.Screen name="NoteMap" component={NoteMapScreen} />
+          <Stack.Screen name="NoteMap" component={NoteMapScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="EarTraining" component={EarTrainingScreen} />
           <Stack.Screen name="EarRound" component={EarRoundScreen} />
           <Stack.Screen name="PlayAlong" component={PlayAlongScreen} options={SLIDE_UP} />

@@ -1,23 +1,22 @@
 import type { KeyMode, ResolvedCircle } from '@fretside/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { SvgLabel } from '@/components/SvgLabel';
+import { createKeySectorPath, getSectorBox } from '@/lib/diagrams/circleGeometry';
 import { type CircleSector, listCircleSectors } from '@/lib/diagrams/circleSectors';
-import { createSectorPath, getPolarPoint } from '@/lib/diagrams/svgPaths';
-import { describeDiagram, getKeyName } from '@/locales/diagramText';
+import { describeDiagram } from '@/locales/diagramText';
 import { accentColors } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-/** Lengths are fractions of the circle's radius. */
-const RINGS = {
-  major: { inner: 0.7, outer: 1, fontSize: 0.115 },
-  minor: { inner: 0.38, outer: 0.684, fontSize: 0.083 },
+import { KeyTarget } from './KeyTarget';
+
+const LABEL_SIZES = {
+  major: { perRadius: 0.115, min: 13 },
+  minor: { perRadius: 0.083, min: 9.5 },
 };
-const SECTOR_GAP = 0.016;
-const KEY_COUNT = 12;
 const MIN_SIZE_WITH_NUMERALS = 260;
 
 interface CircleDiagramProps {
@@ -25,11 +24,6 @@ interface CircleDiagramProps {
   size: number;
   soundingChordIndex: number | null;
   onSelectKey?: (key: { root: string; mode: KeyMode }) => void;
-}
-
-function getSectorCenter({ keyIndex, mode }: CircleSector, radius: number) {
-  const { inner, outer } = RINGS[mode];
-  return getPolarPoint((radius * (inner + outer)) / 2, keyIndex / KEY_COUNT);
 }
 
 export function CircleDiagram({
@@ -52,22 +46,15 @@ export function CircleDiagram({
 
   function renderSector(sector: CircleSector) {
     const { keyIndex, mode, tonicName, chordIndex } = sector;
-    const { inner, outer } = RINGS[mode];
-    const { x, y } = getSectorCenter(sector, radius);
-    const fontSize = Math.max(radius * RINGS[mode].fontSize, mode === 'major' ? 13 : 9.5);
+    const { x, y } = getSectorBox(sector, radius);
+    const fontSize = Math.max(radius * LABEL_SIZES[mode].perRadius, LABEL_SIZES[mode].min);
     const numeral = hasNumerals && chordIndex !== null ? circle.chords[chordIndex]?.numeral : null;
     const idleColor = mode === 'major' ? colors.text : colors.secondaryText;
     const color = chordIndex === null ? idleColor : accentColors.label;
-    const halfGapTurns = SECTOR_GAP / (2 * Math.PI * (inner + outer));
-    const startTurns = (keyIndex - 0.5) / KEY_COUNT + halfGapTurns;
-    const endTurns = (keyIndex + 0.5) / KEY_COUNT - halfGapTurns;
 
     return (
       <G key={`${keyIndex}.${mode}`}>
-        <Path
-          d={createSectorPath(radius * inner, radius * outer, startTurns, endTurns)}
-          fill={getFill(sector)}
-        />
+        <Path d={createKeySectorPath(sector, radius)} fill={getFill(sector)} />
         <SvgLabel
           text={mode === 'major' ? tonicName : `${tonicName}m`}
           x={x}
@@ -80,28 +67,6 @@ export function CircleDiagram({
           <SvgLabel text={numeral} x={x} y={y + 11} fontSize={11} color={color} weight="semibold" />
         ) : null}
       </G>
-    );
-  }
-
-  function renderTarget(sector: CircleSector) {
-    const { keyIndex, root, mode, tonicName, isSelected } = sector;
-    const { x, y } = getSectorCenter(sector, radius);
-    const targetSize = radius * (mode === 'major' ? 0.34 : 0.27);
-    const left = radius + x - targetSize / 2;
-    const top = radius + y - targetSize / 2;
-    return (
-      <Pressable
-        key={`${keyIndex}.${mode}`}
-        role="button"
-        aria-label={getKeyName(tonicName, mode)}
-        aria-selected={isSelected}
-        onPress={() => onSelectKey?.({ root, mode })}
-        style={({ pressed }) => [
-          styles.target,
-          { left, top, width: targetSize, height: targetSize, borderRadius: targetSize / 2 },
-          pressed && { backgroundColor: colors.text },
-        ]}
-      />
     );
   }
 
@@ -127,11 +92,15 @@ export function CircleDiagram({
           />
         </Svg>
       </View>
-      {onSelectKey && sectors.map(renderTarget)}
+      {onSelectKey &&
+        sectors.map((sector) => (
+          <KeyTarget
+            key={`${sector.keyIndex}.${sector.mode}`}
+            sector={sector}
+            radius={radius}
+            onPress={() => onSelectKey(sector)}
+          />
+        ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { position: 'absolute', opacity: 0.12 },
-});

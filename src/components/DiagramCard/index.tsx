@@ -2,8 +2,11 @@ import type { DiagramSpec } from '@fretside/core';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { CARD_INSET } from '@/components/ToolScreen/useToolDimensions';
+import { clamp } from '@/lib/clamp';
+import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramActions } from '@/components/DiagramActions';
 import { DiagramView } from '@/components/DiagramView';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +19,6 @@ import { useTheme } from '@/themes/useTheme';
 import { ToolLink } from './ToolLink';
 
 const MAX_DEFAULT_WIDTH = 420;
-const BORDER_WIDTH = 1;
 const HEIGHT_PER_WIDTH = 0.66;
 const MIN_DIAGRAM_HEIGHT = 176;
 const MAX_DIAGRAM_HEIGHT = 210;
@@ -39,9 +41,9 @@ function getTitleVariant({ length }: string) {
 export const DiagramCard = memo(function DiagramCard({ spec, width }: DiagramCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const window = useWindowDimensions();
+  const page = usePageSize();
   const diagram = useResolvedDiagram(spec);
-  const cardWidth = width ?? Math.min(window.width - 2 * spacing.gutter, MAX_DEFAULT_WIDTH);
+  const cardWidth = width ?? Math.min(page.width - 2 * spacing.gutter, MAX_DEFAULT_WIDTH);
 
   if (!diagram) {
     return (
@@ -55,9 +57,10 @@ export const DiagramCard = memo(function DiagramCard({ spec, width }: DiagramCar
   }
 
   const title = getDiagramTitle(diagram);
-  const diagramWidth = cardWidth - 2 * (spacing.card + BORDER_WIDTH);
-  const diagramHeight = Math.min(
-    Math.max(diagramWidth * HEIGHT_PER_WIDTH, MIN_DIAGRAM_HEIGHT),
+  const diagramWidth = cardWidth - CARD_INSET;
+  const diagramHeight = clamp(
+    diagramWidth * HEIGHT_PER_WIDTH,
+    MIN_DIAGRAM_HEIGHT,
     MAX_DIAGRAM_HEIGHT,
   );
 

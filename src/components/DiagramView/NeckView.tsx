@@ -1,63 +1,43 @@
-import { MAX_FRET, type MarkerLabelMode, type ResolvedNeckDiagram } from '@fretside/core';
+import type { ResolvedNeckDiagram } from '@fretside/core';
 
 import { NeckDiagram } from '@/components/NeckDiagram';
 import { ScrollingNeck } from '@/components/ScrollingNeck';
 import { useSoundingStep } from '@/hooks/useDiagramPlayback';
-import { getHighestPlayedFret } from '@/lib/diagrams/diagramAudio';
-import { expandFretRange } from '@/lib/diagrams/neckGeometry';
+import { getVisibleFretRange } from '@/lib/diagrams/visibleFrets';
 
-import { useNeckContent } from './useNeckContent';
+import { type NeckContentOptions, useNeckContent } from './useNeckContent';
 
-const SHAPE_FRET_COUNT = 5;
-const POSITION_FRET_COUNT = 7;
-const OCTAVE_FRET_COUNT = 12;
-/** A wide view shows more frets, so that none is much wider than a third of the height. */
-const MAX_FRET_WIDTH_PER_HEIGHT = 0.36;
-
-interface NeckViewProps {
-  diagram: ResolvedNeckDiagram;
+export interface NeckViewOptions extends NeckContentOptions {
   width: number;
   height: number;
-  labelMode?: MarkerLabelMode;
-  hasFretNumbers?: boolean;
+  /** Markers spring in when the diagram changes. Not for a recycled list row. */
+  isAnimated?: boolean;
 }
 
-/** The part of the neck that matters. Of the whole neck it shows one octave, moving with the sound. */
-export function NeckView({ diagram, labelMode, ...frameProps }: NeckViewProps) {
-  const content = useNeckContent(diagram, labelMode);
-  const stepIndex = useSoundingStep(diagram);
-  const isShape = 'frets' in diagram;
+interface NeckViewProps extends NeckViewOptions {
+  diagram: ResolvedNeckDiagram;
+}
 
-  function getFretRange() {
-    const { firstFret, lastFret } = diagram.fretRange;
-    if (!isShape && lastFret - firstFret === MAX_FRET) {
-      const endFret = Math.max(OCTAVE_FRET_COUNT, getHighestPlayedFret(diagram, stepIndex));
-      return { firstFret: endFret - OCTAVE_FRET_COUNT, lastFret: endFret };
-    }
-    const fittingCount = Math.floor(
-      frameProps.width / (frameProps.height * MAX_FRET_WIDTH_PER_HEIGHT),
-    );
-    const minCount = isShape ? SHAPE_FRET_COUNT : POSITION_FRET_COUNT;
-    return expandFretRange(diagram.fretRange, Math.max(minCount, fittingCount));
-  }
-
-  const fretRange = getFretRange();
+/** The frets around the diagram's markers. */
+export function NeckView({ diagram, labelMode, isDecorative, ...neckProps }: NeckViewProps) {
+  const content = useNeckContent(diagram, { labelMode, isDecorative });
+  const fretRange = getVisibleFretRange(diagram, neckProps, useSoundingStep(diagram));
   return (
     <NeckDiagram
       {...content}
-      {...frameProps}
+      {...neckProps}
       fretRange={fretRange}
       hasOpenColumn={diagram.playback.style === 'strum' || fretRange.firstFret === 0}
     />
   );
 }
 
-/** All 24 frets, scrolled to the part that matters. */
-export function ScrollingNeckView({
-  diagram,
-  labelMode,
-  ...frameProps
-}: NeckViewProps & { hasOverview?: boolean }) {
-  const content = useNeckContent(diagram, labelMode);
-  return <ScrollingNeck {...content} {...frameProps} focusRange={diagram.fretRange} />;
+type ScrollingNeckViewProps = Pick<NeckViewProps, 'diagram' | 'width' | 'height' | 'labelMode'> & {
+  hasOverview?: boolean;
+};
+
+/** All 24 frets, scrolled to the diagram's range. */
+export function ScrollingNeckView({ diagram, labelMode, ...neckProps }: ScrollingNeckViewProps) {
+  const content = useNeckContent(diagram, { labelMode });
+  return <ScrollingNeck {...content} {...neckProps} focusRange={diagram.fretRange} />;
 }

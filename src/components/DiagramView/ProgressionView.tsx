@@ -1,4 +1,4 @@
-import type { MarkerLabelMode, ResolvedProgression } from '@fretside/core';
+import type { ResolvedProgression } from '@fretside/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,19 +8,16 @@ import { useSoundingStep } from '@/hooks/useDiagramPlayback';
 import { getSoundingChordIndex } from '@/lib/diagrams/diagramAudio';
 import { sizes, spacing } from '@/themes/tokens';
 
-import { NeckView } from './NeckView';
+import { NeckView, type NeckViewOptions } from './NeckView';
 
 const MIN_TAB_WIDTH = 54;
 
-interface ProgressionViewProps {
+interface ProgressionViewProps extends NeckViewOptions {
   diagram: ResolvedProgression;
-  width: number;
-  height: number;
-  labelMode?: MarkerLabelMode;
 }
 
 /** The chords in order, above the shape of the one that is sounding or was tapped. */
-export function ProgressionView({ diagram, width, height, labelMode }: ProgressionViewProps) {
+export function ProgressionView({ diagram, width, height, ...neckOptions }: ProgressionViewProps) {
   const { t } = useTranslation();
   const { chords } = diagram;
   const [selection, setSelection] = useState({ diagram, chordIndex: 0 });
@@ -59,7 +56,7 @@ export function ProgressionView({ diagram, width, height, labelMode }: Progressi
         diagram={chords[chordIndex]!}
         width={width}
         height={height - sizes.touchTarget - spacing.tiny}
-        labelMode={labelMode}
+        {...neckOptions}
       />
     </View>
   );

@@ -1,19 +1,15 @@
-import type { MarkerLabelMode, ResolvedDiagram, ResolvedStrum } from '@fretside/core';
+import type { ResolvedDiagram, ResolvedStrum } from '@fretside/core';
 
 import { StrumDiagram } from '@/components/StrumDiagram';
 import { useSoundingStep } from '@/hooks/useDiagramPlayback';
 
 import { CircleView } from './CircleView';
-import { NeckView } from './NeckView';
+import { NeckView, type NeckViewOptions } from './NeckView';
 import { ProgressionView } from './ProgressionView';
 
-interface DiagramViewProps<Diagram = ResolvedDiagram> {
+interface DiagramViewProps<Diagram = ResolvedDiagram> extends NeckViewOptions {
   /** Keep its identity between renders: the drawing is memoized on it. */
   diagram: Diagram;
-  width: number;
-  height: number;
-  /** Falls back to the diagram's default where it has no such labels. */
-  labelMode?: MarkerLabelMode;
 }
 
 function StrumView({ diagram, width, height }: DiagramViewProps<ResolvedStrum>) {
@@ -23,7 +19,7 @@ function StrumView({ diagram, width, height }: DiagramViewProps<ResolvedStrum>) 
   return <StrumDiagram slots={slots} soundingSlotIndex={slotIndex} width={width} height={height} />;
 }
 
-/** Draws any diagram at the given size, and lights up what sounds while it plays. */
+/** Draws any diagram at the given size, and highlights what sounds while it plays. */
 export function DiagramView({ diagram, ...props }: DiagramViewProps) {
   switch (diagram.kind) {
     case 'neck':

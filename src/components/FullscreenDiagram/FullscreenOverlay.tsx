@@ -10,9 +10,7 @@ import { DiagramView } from '@/components/DiagramView';
 import { ScrollingNeckView } from '@/components/DiagramView/NeckView';
 import { LabelModeControl } from '@/components/LabelModeControl';
 import { IconButton } from '@/components/ui/IconButton';
-
 import { useKeepAwake } from '@/hooks/useKeepAwake';
-
 import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
 import { type FullscreenRequest, useFullscreenDiagramStore } from '@/stores/fullscreenDiagramStore';
 import { useAppScope } from '@/stores/scopeContext';
@@ -24,6 +22,8 @@ import { FullscreenTitle } from './FullscreenTitle';
 const SEGMENT_WIDTH = 76;
 /** A tablet may ignore the orientation lock, and a neck must not fill its portrait height. */
 const MAX_HEIGHT_PER_WIDTH = 0.6;
+/** Bounds the bitmap that Android allocates for the 24-fret SVG on a tablet. */
+const MAX_DIAGRAM_HEIGHT = 480;
 
 /** Holds landscape and the back button while mounted, so every way out restores them. */
 function useLandscapeSession(onClose: () => void): void {
@@ -66,6 +66,7 @@ export function FullscreenOverlay({ request }: { request: FullscreenRequest }) {
   const height = Math.min(
     window.height - padding.paddingTop - padding.paddingBottom - sizes.header - spacing.small,
     width * MAX_HEIGHT_PER_WIDTH,
+    MAX_DIAGRAM_HEIGHT,
   );
   const labelledLayout =
     diagram.kind === 'progression' ? diagram.chords[0] : diagram.kind === 'neck' && diagram;
@@ -100,7 +101,13 @@ export function FullscreenOverlay({ request }: { request: FullscreenRequest }) {
             labelMode={labelMode}
           />
         ) : (
-          <DiagramView diagram={diagram} width={width} height={height} labelMode={labelMode} />
+          <DiagramView
+            diagram={diagram}
+            width={width}
+            height={height}
+            labelMode={labelMode}
+            isAnimated
+          />
         )}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFullscreenDiagramStore } from '@/stores/fullscreenDiagramStore';
 
 import { FullscreenOverlay } from './FullscreenOverlay';
+import { PageFrame } from './PageFrame';
 
 /**
  * Shows the fullscreen diagram above the navigator. It is not a route, because iOS ignores an
@@ -17,15 +18,13 @@ export function FullscreenDiagramHost({ children }: { children: ReactNode }) {
   useEffect(() => closeFullscreen, [closeFullscreen]);
 
   return (
-    <View style={styles.fill}>
-      <View aria-hidden={request !== null} collapsable={false} style={styles.fill}>
-        {children}
-      </View>
+    <View style={styles.host}>
+      <PageFrame isCovered={request !== null}>{children}</PageFrame>
       {request && <FullscreenOverlay request={request} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  host: { flex: 1, overflow: 'hidden' },
 });

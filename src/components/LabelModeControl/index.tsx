@@ -1,7 +1,7 @@
 import type { MarkerLabelMode, NeckLayout } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
 
-import { getLabelMode } from '@/components/DiagramView/useNeckContent';
+import { getLabelMode } from '@/lib/diagrams/drawnMarkers';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
 interface LabelModeControlProps {

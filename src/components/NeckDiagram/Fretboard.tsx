@@ -2,6 +2,7 @@ import { STANDARD_TUNING } from '@fretside/core';
 import { memo } from 'react';
 import { Line, Path, Rect } from 'react-native-svg';
 
+import { clamp } from '@/lib/clamp';
 import { SvgLabel } from '@/components/SvgLabel';
 import type { NeckGeometry } from '@/lib/diagrams/neckGeometry';
 import { createCirclePath } from '@/lib/diagrams/svgPaths';
@@ -18,11 +19,11 @@ const INLAY_STRING_OFFSETS: Partial<Record<number, number[]>> = {
 /** The string spacing at which lines have their nominal width. */
 const NOMINAL_STRING_SPACING = 30;
 
-/** The bare neck: wood, inlays, frets, strings, nut and fret numbers. */
+/** The neck without markers: board, inlays, frets, strings, nut and fret numbers. */
 export const Fretboard = memo(function Fretboard({ geometry }: { geometry: NeckGeometry }) {
   const { colors } = useTheme();
   const { frets, firstFret, lastFret, boardTop, boardHeight, getWireX, getFretX } = geometry;
-  const lineScale = Math.min(Math.max(geometry.stringSpacing / NOMINAL_STRING_SPACING, 0.5), 1.3);
+  const lineScale = clamp(geometry.stringSpacing / NOMINAL_STRING_SPACING, 0.5, 1.3);
   const startX = getWireX(firstFret - 1);
   const endX = getWireX(lastFret);
   const nutWidth = 5 * lineScale;
@@ -71,13 +72,13 @@ export const Fretboard = memo(function Fretboard({ geometry }: { geometry: NeckG
         />
       )}
       {geometry.numberRowHeight > 0 &&
-        frets.map((fret) => (
+        frets.map((fret, columnIndex) => (
           <SvgLabel
-            key={fret}
+            key={columnIndex}
             text={String(fret)}
             x={getFretX(fret)}
             y={geometry.height - geometry.numberRowHeight * 0.42}
-            fontSize={Math.min(Math.max(geometry.numberRowHeight * 0.6, 11), 15)}
+            fontSize={clamp(geometry.numberRowHeight * 0.6, 11, 15)}
             color={colors.secondaryText}
             weight="semibold"
           />

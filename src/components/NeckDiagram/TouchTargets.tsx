@@ -2,12 +2,10 @@ import { STANDARD_TUNING } from '@fretside/core';
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import type { NeckGeometry } from '@/lib/diagrams/neckGeometry';
+import { getPositionKey, type NeckGeometry, type NeckPosition } from '@/lib/diagrams/neckGeometry';
 import { describePosition } from '@/locales/diagramText';
 import { radii } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
-
-import type { NeckPosition } from './types';
 
 interface TouchTargetsProps {
   geometry: NeckGeometry;
@@ -29,7 +27,7 @@ export const TouchTargets = memo(function TouchTargets({
       const top = geometry.getStringY(stringIndex) - height / 2;
       return (
         <Pressable
-          key={`${stringIndex}.${fret}`}
+          key={getPositionKey({ stringIndex, fret })}
           role="button"
           aria-label={describePosition({ stringIndex, fret })}
           onPress={() => onPressPosition({ stringIndex, fret })}

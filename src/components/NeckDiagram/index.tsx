@@ -1,25 +1,14 @@
-import { type ComponentProps, memo } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
 
-import { Fretboard } from './Fretboard';
-import { Markers } from './Markers';
-import { SoundingMarker } from './SoundingMarker';
+import { getPositionKey } from '@/lib/diagrams/neckGeometry';
+
+import { AnimatedMarker } from './AnimatedMarker';
+import { NeckPicture } from './NeckPicture';
 import { TouchTargets } from './TouchTargets';
 import type { NeckDiagramProps } from './types';
 import { useNeckGeometry } from './useNeckGeometry';
 
 const EMPTY_LIST = [] as const;
-
-const NeckSvg = memo(function NeckSvg(props: ComponentProps<typeof Markers>) {
-  const { geometry } = props;
-  return (
-    <Svg width={geometry.width} height={geometry.height}>
-      <Fretboard geometry={geometry} />
-      <Markers {...props} />
-    </Svg>
-  );
-});
 
 /** Draws markers on a horizontal neck. It knows nothing of chords, scales or quizzes. */
 export function NeckDiagram({
@@ -27,6 +16,7 @@ export function NeckDiagram({
   barres = EMPTY_LIST,
   mutedStringIndexes = EMPTY_LIST,
   soundingMarkers = EMPTY_LIST,
+  isAnimated = false,
   description,
   onPressPosition,
   ...frameProps
@@ -37,20 +27,22 @@ export function NeckDiagram({
   return (
     <View style={{ width: geometry.width, height: geometry.height }}>
       <View accessible={isDescribed} role="img" aria-label={description} aria-hidden={!isDescribed}>
-        <NeckSvg
+        <NeckPicture
           geometry={geometry}
           markers={markers}
           barres={barres}
           mutedStringIndexes={mutedStringIndexes}
+          isAnimated={isAnimated}
         />
       </View>
       {soundingMarkers
         .filter(({ fret }) => geometry.isFretVisible(fret))
         .map((marker) => (
-          <SoundingMarker
-            key={`${marker.stringIndex}.${marker.fret}`}
+          <AnimatedMarker
+            key={getPositionKey(marker)}
             geometry={geometry}
             marker={marker}
+            isSounding
           />
         ))}
       {onPressPosition && <TouchTargets geometry={geometry} onPressPosition={onPressPosition} />}

@@ -1,22 +1,7 @@
 import type { Barre, FretRange } from '@fretside/core';
 
-export interface NeckPosition {
-  /** 0 is the low E string. */
-  stringIndex: number;
-  /** 0 is the open string. */
-  fret: number;
-}
-
-export interface DrawnMarker extends NeckPosition {
-  label?: string | null;
-  /** Draws a rounded square, pink unless `color` is set. */
-  isRoot?: boolean;
-  isDimmed?: boolean;
-  /** Draws the ring of an open string. */
-  isHollow?: boolean;
-  /** One of `accentColors`. */
-  color?: string;
-}
+import type { DrawnMarker } from '@/lib/diagrams/drawnMarkers';
+import type { NeckPosition } from '@/lib/diagrams/neckGeometry';
 
 export interface NeckDiagramProps {
   width: number;
@@ -29,6 +14,8 @@ export interface NeckDiagramProps {
   mutedStringIndexes?: readonly number[];
   /** Drawn in gold above `markers`, without rendering the SVG again. */
   soundingMarkers?: readonly DrawnMarker[];
+  /** New markers spring in. Not for a recycled list row. */
+  isAnimated?: boolean;
   /** The column for open and muted strings. By default it shows when the range starts at fret 0. */
   hasOpenColumn?: boolean;
   hasFretNumbers?: boolean;

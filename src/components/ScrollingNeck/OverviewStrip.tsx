@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { NeckDiagram } from '@/components/NeckDiagram';
-import type { DrawnMarker } from '@/components/NeckDiagram/types';
+import type { DrawnMarker } from '@/lib/diagrams/drawnMarkers';
 import { WHOLE_NECK } from '@/lib/diagrams/neckGeometry';
 import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -30,24 +30,35 @@ export function OverviewStrip({
   const width = viewportWidth - 2 * spacing.gutter;
   const scale = width / contentWidth;
   const maxOffset = contentWidth - viewportWidth;
+  const stripPageX = useRef(0);
   const brightMarkers = useMemo(
     () => markers.map((marker) => ({ ...marker, isDimmed: false })),
     [markers],
   );
   const frameStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.min(Math.max(scrollOffset.get(), 0), maxOffset) * scale }],
+    transform: [{ translateX: clamp(scrollOffset.get(), 0, maxOffset) * scale }],
   }));
 
   function centerOnTouch({ nativeEvent }: GestureResponderEvent): void {
-    const offset = nativeEvent.locationX / scale - viewportWidth / 2;
-    onScrollRequest(Math.min(Math.max(offset, 0), maxOffset));
+    // During a move, Android's `locationX` is relative to whichever view is under the finger.
+    const offset = (nativeEvent.pageX - stripPageX.current) / scale - viewportWidth / 2;
+    onScrollRequest(clamp(offset, 0, maxOffset));
+  }
+
+  /** Returns true, which keeps Android's enclosing scroll view from taking over the drag. */
+  function startDrag(event: GestureResponderEvent): boolean {
+    stripPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    centerOnTouch(event);
+    return true;
   }
 
   return (
     <View
+      testID="neck-overview"
       aria-hidden
       onStartShouldSetResponder={() => true}
-      onResponderGrant={centerOnTouch}
+      onResponderGrant={startDrag}
+      onResponderTerminationRequest={() => false}
       onResponderMove={centerOnTouch}
       style={[styles.strip, { width }]}
     >

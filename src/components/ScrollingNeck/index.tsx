@@ -20,7 +20,10 @@ const MIN_FRET_WIDTH = 48;
 const FRET_WIDTH_PER_HEIGHT = 0.19;
 const CONTENT_PADDING = spacing.small;
 
-interface ScrollingNeckProps extends Omit<NeckDiagramProps, 'fretRange' | 'hasOpenColumn'> {
+interface ScrollingNeckProps extends Omit<
+  NeckDiagramProps,
+  'fretRange' | 'hasOpenColumn' | 'isAnimated'
+> {
   /** Scrolled into view whenever it changes. */
   focusRange: FretRange;
   /** Adds the overview strip below `height`. */
@@ -41,7 +44,7 @@ export function ScrollingNeck({
   const focusOffset = getScrollOffset(geometry, focusRange, viewportWidth);
   const soundingFret = soundingMarkers?.length === 1 ? soundingMarkers[0]?.fret : undefined;
 
-  const isAnimated = !useReducedMotion();
+  const isScrollAnimated = !useReducedMotion();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(focusOffset);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
@@ -50,8 +53,8 @@ export function ScrollingNeck({
   const jumpToOffset = (x: number) => scrollRef.current?.scrollTo({ x, animated: false });
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: focusOffset, animated: isAnimated });
-  }, [focusOffset, isAnimated, scrollRef]);
+    scrollRef.current?.scrollTo({ x: focusOffset, animated: isScrollAnimated });
+  }, [focusOffset, isScrollAnimated, scrollRef]);
 
   useEffect(() => {
     if (soundingFret === undefined) return;
@@ -59,8 +62,8 @@ export function ScrollingNeck({
     if (Math.abs(distance) < viewportWidth / 2 - geometry.markerRadius) return;
     const range = { firstFret: soundingFret, lastFret: soundingFret };
     const x = getScrollOffset(geometry, range, viewportWidth);
-    scrollRef.current?.scrollTo({ x, animated: isAnimated });
-  }, [soundingFret, geometry, viewportWidth, isAnimated, scrollOffset, scrollRef]);
+    scrollRef.current?.scrollTo({ x, animated: isScrollAnimated });
+  }, [soundingFret, geometry, viewportWidth, isScrollAnimated, scrollOffset, scrollRef]);
 
   return (
     <View style={[styles.container, { width }]}>
@@ -72,7 +75,7 @@ export function ScrollingNeck({
         onContentSizeChange={() => jumpToOffset(focusOffset)}
         contentContainerStyle={styles.content}
       >
-        <NeckDiagram {...neckProps} width={neckWidth} fretRange={WHOLE_NECK} />
+        <NeckDiagram {...neckProps} width={neckWidth} fretRange={WHOLE_NECK} isAnimated />
       </Animated.ScrollView>
       {hasOverview && (
         <OverviewStrip

@@ -2,6 +2,7 @@ import type { StrumSlot } from '@fretside/core';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
+import { clamp } from '@/lib/clamp';
 import { SvgLabel } from '@/components/SvgLabel';
 import { describeStrum } from '@/locales/diagramText';
 import { accentColors } from '@/themes/tokens';
@@ -34,7 +35,7 @@ export function StrumDiagram({ slots, soundingSlotIndex, width, height }: StrumD
   const columnCount = Math.ceil(slots.length / rowCount);
   const slotWidth = width / columnCount;
   const rowHeight = (height - (rowCount - 1) * ROW_GAP) / rowCount;
-  const countHeight = Math.min(Math.max(rowHeight * 0.2, 22), 44);
+  const countHeight = clamp(rowHeight * 0.2, 22, 44);
   const arrowAreaHeight = rowHeight - countHeight;
   const hasStrings = rowHeight >= MIN_STRINGS_ROW_HEIGHT;
   const arrowInset = Math.max(arrowAreaHeight * 0.12, 8);

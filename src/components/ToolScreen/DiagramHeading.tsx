@@ -13,16 +13,25 @@ interface DiagramHeadingProps {
   title?: string;
   caption?: string;
   labelMode?: MarkerLabelMode;
+  /** Shrinks long text instead of wrapping it, so that the controls below do not move between taps. */
+  hasFixedHeight?: boolean;
 }
 
-export function DiagramHeading({ diagram, title, caption, labelMode }: DiagramHeadingProps) {
+export function DiagramHeading({
+  diagram,
+  title,
+  caption,
+  labelMode,
+  hasFixedHeight,
+}: DiagramHeadingProps) {
+  const fitProps = hasFixedHeight ? { numberOfLines: 1, adjustsFontSizeToFit: true } : {};
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
-        <Text variant="headline" role="heading">
+        <Text variant="headline" role="heading" {...fitProps}>
           {title ?? (diagram && getDiagramTitle(diagram))}
         </Text>
-        <Text variant="callout" color="secondaryText">
+        <Text variant="callout" color="secondaryText" maxFontSizeMultiplier={1.5} {...fitProps}>
           {caption ?? (diagram && getDiagramCaption(diagram))}
         </Text>
       </View>

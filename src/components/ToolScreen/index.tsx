@@ -1,15 +1,16 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useAskTutor } from '@/hooks/useAskTutor';
 import { useStopDiagramOnBlur } from '@/hooks/useDiagramPlayback';
 import { spacing } from '@/themes/tokens';
 
-/** A shorter window needs its height for the neck, so the button scrolls with the page. */
+/** In a shorter window, or with larger text, the button scrolls with the page. */
 const MIN_HEIGHT_WITH_FOOTER = 700;
 
 interface ToolScreenProps {
@@ -24,7 +25,8 @@ interface ToolScreenProps {
 export function ToolScreen({ title, question, actions, children }: ToolScreenProps) {
   const { t } = useTranslation();
   const askTutor = useAskTutor();
-  const hasFooter = useWindowDimensions().height >= MIN_HEIGHT_WITH_FOOTER;
+  const { height, fontScale } = usePageSize();
+  const hasFooter = height / fontScale >= MIN_HEIGHT_WITH_FOOTER;
   useStopDiagramOnBlur();
 
   const askButton = (

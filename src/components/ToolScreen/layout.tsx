@@ -1,24 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/themes/tokens';
-
-const MIN_NECK_HEIGHT = 210;
-const MAX_NECK_HEIGHT = 320;
-const NECK_HEIGHT_FRACTION = 0.3;
-
-export function useToolDimensions() {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const pageWidth = width - insets.left - insets.right;
-  return {
-    pageWidth,
-    contentWidth: pageWidth - 2 * spacing.gutter,
-    neckHeight: Math.min(Math.max(height * NECK_HEIGHT_FRACTION, MIN_NECK_HEIGHT), MAX_NECK_HEIGHT),
-  };
-}
 
 /** Extends its children over the page's gutters. */
 export function FullBleed({ children }: { children: ReactNode }) {
@@ -38,7 +22,7 @@ export function ControlRow({ children, trailing }: { children: ReactNode; traili
 export function CaptionedGroup({ caption, children }: { caption: string; children: ReactNode }) {
   return (
     <View style={styles.group}>
-      <Text variant="callout" color="secondaryText" role="heading">
+      <Text variant="callout" color="secondaryText" role="heading" maxFontSizeMultiplier={1.5}>
         {caption}
       </Text>
       {children}

@@ -13,6 +13,7 @@ import { type ClipOptions, renderNoteSequence, renderStrum } from '../audio/guit
 import { getMeter } from '../audio/meter';
 import { renderStrumPattern } from '../audio/strumPattern';
 import { arrangeProgression, type StrumArrangement } from '../audio/strumTimeline';
+import { getPositionKey } from './neckGeometry';
 
 const NOTE_SECONDS = 0.3;
 const KEY_CHORD_SECONDS = 0.8;
@@ -58,10 +59,7 @@ export function renderDiagram(diagram: ResolvedDiagram, options: ClipOptions = {
 export function getPlaybackKey(diagram: ResolvedDiagram): string {
   if (diagram.kind === 'circle') return `circle:${diagram.selectedIndex}:${diagram.mode}`;
   if (diagram.kind !== 'neck') return JSON.stringify(createArrangement(diagram));
-  const positions = listPlayedMarkers(diagram).map(
-    (marker) => `${marker.stringIndex}.${marker.fret}`,
-  );
-  return `${diagram.type}:${positions.join()}`;
+  return `${diagram.type}:${listPlayedMarkers(diagram).map(getPositionKey).join()}`;
 }
 
 /** Returns the markers that ring at a step: one note of a sequence, or a strum's struck strings. */

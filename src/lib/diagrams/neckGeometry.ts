@@ -1,5 +1,14 @@
 import { type FretRange, MAX_FRET, STRING_COUNT } from '@fretside/core';
 
+import { clamp } from '../clamp';
+
+export interface NeckPosition {
+  /** 0 is the low E string. */
+  stringIndex: number;
+  /** 0 is the open string. */
+  fret: number;
+}
+
 interface NeckFrame {
   width: number;
   height: number;
@@ -17,8 +26,8 @@ export const WHOLE_NECK: FretRange = { firstFret: 0, lastFret: MAX_FRET };
 const LEGIBLE_MARKER_RADIUS = 13;
 const MAX_MARKER_RADIUS = 23;
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
+export function getPositionKey({ stringIndex, fret }: NeckPosition): string {
+  return `${stringIndex}.${fret}`;
 }
 
 /** Markers fill a narrow fret, to keep their labels legible, and leave room in a wide one. */
@@ -38,6 +47,7 @@ export function createNeckGeometry(frame: NeckFrame) {
     ? Math.min(width / (fretCount + 1), stringSpacing * 1.2)
     : 0;
   const fretWidth = (width - openColumnWidth) / fretCount;
+  const markerRadius = getMarkerRadius(stringSpacing, fretWidth);
   const mirrorX = (x: number) => (isMirrored ? width - x : x);
   /** The wire on the bridge side of `fret`; fret 0 is the nut. */
   const getWireX = (fret: number) => mirrorX(openColumnWidth + (fret - firstFret + 1) * fretWidth);
@@ -54,7 +64,8 @@ export function createNeckGeometry(frame: NeckFrame) {
     fretWidth,
     stringSpacing,
     numberRowHeight,
-    markerRadius: getMarkerRadius(stringSpacing, fretWidth),
+    markerRadius,
+    outlineWidth: Math.max(1.3, markerRadius * 0.15),
     boardTop: stringSpacing * 0.2,
     boardHeight: stringSpacing * (STRING_COUNT - 0.4),
     getWireX,

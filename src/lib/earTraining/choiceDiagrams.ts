@@ -12,16 +12,17 @@ import {
   STANDARD_TUNING,
 } from '@fretside/core';
 
+import type { NeckPosition } from '../diagrams/neckGeometry';
 import type { Answer, TaughtQuality } from './answers';
-import { getPositionMidi, type Position, type Question } from './questions';
+import { getPositionMidi, type Question } from './questions';
 
 const OCTAVE_SEMITONES = 12;
 /** Long enough to sing the note back. */
 const NOTE_SECONDS = 0.85;
 
-type LabelledPosition = Position & Pick<NeckMarker, 'noteName' | 'degree' | 'isRoot'>;
+type LabelledPosition = NeckPosition & Pick<NeckMarker, 'noteName' | 'degree' | 'isRoot'>;
 
-function listFrets(positions: readonly Position[]): number[] {
+function listFrets(positions: readonly NeckPosition[]): number[] {
   const frets = STANDARD_TUNING.map(() => MUTED_FRET);
   for (const { stringIndex, fret } of positions) frets[stringIndex] = fret;
   return frets;
@@ -57,8 +58,8 @@ function createSequence(name: string, notes: readonly LabelledPosition[]): Resol
 }
 
 /** Returns the position of `midi` that is the fewest frets from `origin`. */
-function findNearestPosition(midi: number, origin: Position): Position {
-  const getDistance = ({ fret }: Position) => Math.abs(fret - origin.fret);
+function findNearestPosition(midi: number, origin: NeckPosition): NeckPosition {
+  const getDistance = ({ fret }: NeckPosition) => Math.abs(fret - origin.fret);
   return STANDARD_TUNING.map((openMidi, stringIndex) => ({ stringIndex, fret: midi - openMidi }))
     .filter(({ fret }) => fret > 0)
     .reduce((nearest, position) =>
@@ -66,7 +67,7 @@ function findNearestPosition(midi: number, origin: Position): Position {
     );
 }
 
-function resolveInterval(origin: Position, signedSemitones: number, preferFlats: boolean) {
+function resolveInterval(origin: NeckPosition, signedSemitones: number, preferFlats: boolean) {
   const originMidi = getPositionMidi(origin);
   const positions = [origin, findNearestPosition(originMidi + signedSemitones, origin)];
   const { name, tones } = createIntervalReading(positions.map(getPositionMidi), { preferFlats });
@@ -78,7 +79,7 @@ function resolveInterval(origin: Position, signedSemitones: number, preferFlats:
   return createSequence(name, notes);
 }
 
-function resolveNoteOnString(origin: Position, fret: number, preferFlats: boolean) {
+function resolveNoteOnString(origin: NeckPosition, fret: number, preferFlats: boolean) {
   const notes = [origin, { ...origin, fret }].map((position) => ({
     ...position,
     noteName: getNoteName(getPositionMidi(position), preferFlats),
@@ -92,7 +93,7 @@ function resolveNoteOnString(origin: Position, fret: number, preferFlats: boolea
  * Voices every quality alike, as the A and D barre shapes do: root, fifth, seventh or octave, third.
  * Library shapes differ in their number of strings, which would identify a quality by its fullness.
  */
-function resolveChord(origin: Position, quality: TaughtQuality, preferFlats: boolean) {
+function resolveChord(origin: NeckPosition, quality: TaughtQuality, preferFlats: boolean) {
   const [, third, fifth, seventh = OCTAVE_SEMITONES] = getChordSemitones(quality);
   const rootMidi = getPositionMidi(origin);
   const frets = listFrets(

@@ -1,22 +1,18 @@
 import { getFretMidi } from '@fretside/core';
 
+import type { NeckPosition } from '../diagrams/neckGeometry';
 import type { Answer } from './answers';
 import { type ChoiceSet, type Exercise, hasDescendingQuestions, listChoiceSets } from './levels';
 import type { WeakSpot } from './weakSpots';
 
 export const QUESTION_COUNT = 10;
 
-export interface Position {
-  stringIndex: number;
-  fret: number;
-}
-
 export interface Question {
   answer: Answer;
   /** In display order; includes `answer`. */
   choices: readonly Answer[];
   /** The first note, which all choices share: an interval's start, a root or an open string. */
-  origin: Position;
+  origin: NeckPosition;
   isDescending: boolean;
 }
 
@@ -29,7 +25,7 @@ const MISS_RATE_WEIGHT = 3;
 /** Every interval and chord shape from these frets stays within frets 1-12. */
 const ORIGIN_FRETS = [3, 4, 5, 6, 7, 8];
 
-function listPositions(stringIndexes: number[]): Position[] {
+function listPositions(stringIndexes: number[]): NeckPosition[] {
   return stringIndexes.flatMap((stringIndex) =>
     ORIGIN_FRETS.map((fret) => ({ stringIndex, fret })),
   );
@@ -85,13 +81,13 @@ function sampleChoices(
   return { answer, choices: shuffleItems(choices, getRandom) };
 }
 
-function listOrigins(answer: Answer, isDescending: boolean): readonly Position[] {
+function listOrigins(answer: Answer, isDescending: boolean): readonly NeckPosition[] {
   if (answer.type === 'note_on_string') return [{ stringIndex: answer.stringIndex, fret: 0 }];
   if (answer.type === 'chord_quality') return CHORD_ORIGINS;
   return isDescending ? DESCENDING_ORIGINS : ASCENDING_ORIGINS;
 }
 
-export function getPositionMidi({ stringIndex, fret }: Position): number {
+export function getPositionMidi({ stringIndex, fret }: NeckPosition): number {
   return getFretMidi(stringIndex, fret);
 }
 

@@ -1,5 +1,5 @@
 export const circle = {
-  hint: 'Tap the circle to change key',
+  hint: 'Tap any key',
   signature: 'Key signature',
   relativeKeys: { major: 'Relative major', minor: 'Relative minor' },
   chords: 'Chords in this key',

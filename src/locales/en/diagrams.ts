@@ -41,10 +41,11 @@ export const diagrams = {
   triadTitle: '{{name}} triad',
   strumTitle: 'Strum',
   unnamedShape: 'Your shape',
-  placeCount: '{{count}} places',
+  positionCount: '{{count}} places',
   noteCount: '{{count}} notes',
 
   barre: 'Barre',
+  fourStrings: 'Four strings',
   shape: '{{shape}} shape',
   atFret: 'Fret {{fret}}',
   openPosition: 'Open',

@@ -1,5 +1,4 @@
 export const earTraining = {
-  title: 'Ear training',
   tileCaption: 'Best streak {{count}}',
   welcomeTitle: 'Hear it, then name it',
   welcomeMessage: 'Ten questions a round. Replay each sound as often as you like.',

@@ -11,7 +11,8 @@ import { DiagramView } from '@/components/DiagramView';
 import { LabelModeControl } from '@/components/LabelModeControl';
 import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
-import { CaptionedGroup, FullBleed, useToolDimensions } from '@/components/ToolScreen/layout';
+import { CaptionedGroup, FullBleed } from '@/components/ToolScreen/layout';
+import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { ToneTable } from '@/components/ToolScreen/ToneTable';
 
 import { ShapeStrip } from './ShapeStrip';
@@ -43,6 +44,7 @@ export function ChordShapes({ initialVoicing, preferFlats }: ChordShapesProps) {
         width={contentWidth}
         height={neckHeight}
         labelMode={labelMode}
+        isAnimated
       />
       <LabelModeControl layout={diagram} value={labelMode} onChange={setLabelMode} />
       <ToneTable layout={diagram} />

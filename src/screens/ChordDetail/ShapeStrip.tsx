@@ -52,12 +52,13 @@ export function ShapeStrip({ shapes, initialIndex, selectedId, onSelect }: Shape
             style={styles.item}
           >
             <Card style={[styles.card, isSelected && { borderColor: colors.text }]}>
-              <DiagramView diagram={shape} width={NECK_WIDTH} height={NECK_HEIGHT} />
+              <DiagramView diagram={shape} width={NECK_WIDTH} height={NECK_HEIGHT} isDecorative />
               <Text
                 variant="caption"
                 color={isSelected ? 'text' : 'secondaryText'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.15}
                 isCentered
               >
                 {caption}

@@ -55,6 +55,7 @@ export const VoicingCell = memo(function VoicingCell({
             diagram={diagram}
             width={width - 2 * (CELL_MARGIN + CARD_PADDING + 1)}
             height={NECK_HEIGHT}
+            isDecorative
           />
           <Text
             variant="caption"

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ControlRow, useToolDimensions } from '@/components/ToolScreen/layout';
+import { ControlRow } from '@/components/ToolScreen/layout';
+import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useStopDiagramOnBlur } from '@/hooks/useDiagramPlayback';

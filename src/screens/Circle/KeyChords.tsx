@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChordTab } from '@/components/ChordTab';
-import { CaptionedGroup, useToolDimensions } from '@/components/ToolScreen/layout';
+import { CaptionedGroup } from '@/components/ToolScreen/layout';
+import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
 import { spacing } from '@/themes/tokens';
 

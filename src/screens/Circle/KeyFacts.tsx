@@ -3,12 +3,16 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getKeyName, getSignatureText } from '@/locales/diagramText';
-import { spacing } from '@/themes/tokens';
+import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
+
+/** Per unit of font scale. On a narrower page the two facts stack. */
+const MIN_ROW_PAGE_WIDTH = 350;
 
 interface KeyFactsProps {
   circle: ResolvedCircle;
@@ -21,12 +25,14 @@ export function KeyFacts({
 }: KeyFactsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width, fontScale } = usePageSize();
+  const isRow = width / fontScale >= MIN_ROW_PAGE_WIDTH;
   const caption = t(`circle.relativeKeys.${relativeKey.mode}`);
   const value = getKeyName(relativeKey.tonicName, relativeKey.mode);
 
   return (
-    <Card style={styles.card}>
-      <View accessible style={styles.signature}>
+    <Card style={[styles.card, isRow && styles.row]}>
+      <View accessible style={isRow && styles.signatureColumn}>
         <Text variant="caption" color="secondaryText">
           {t('circle.signature')}
         </Text>
@@ -35,7 +41,11 @@ export function KeyFacts({
       <Touchable
         label={t('common.pickerLabel', { caption, value })}
         onPress={onSelectRelativeKey}
-        style={[styles.relativeKey, { borderColor: colors.border }]}
+        style={[
+          styles.relativeKey,
+          isRow && styles.relativeKeyColumn,
+          { borderColor: colors.border },
+        ]}
       >
         <View style={styles.texts}>
           <Text variant="caption" color="secondaryText">
@@ -50,15 +60,10 @@ export function KeyFacts({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.small, paddingVertical: 10 },
-  signature: { flex: 5, justifyContent: 'center' },
-  relativeKey: {
-    flex: 4,
-    minHeight: 44,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.medium,
-    borderLeftWidth: 1,
-  },
+  card: { gap: spacing.small, paddingVertical: 10 },
+  row: { flexDirection: 'row' },
+  signatureColumn: { flex: 5, justifyContent: 'center' },
+  relativeKey: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  relativeKeyColumn: { flex: 4, paddingLeft: spacing.medium, borderLeftWidth: 1 },
   texts: { flex: 1 },
 });

@@ -3,12 +3,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MIN_TOUCHABLE_CIRCLE_SIZE } from '@/lib/diagrams/circleGeometry';
+import { clamp } from '@/lib/clamp';
 import { CircleDiagram } from '@/components/CircleDiagram';
 import { DiagramView } from '@/components/DiagramView';
 import { useSoundingKeyChordIndex } from '@/components/DiagramView/CircleView';
 import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
-import { useToolDimensions } from '@/components/ToolScreen/layout';
+import { CARD_INSET, useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { Card } from '@/components/ui/Card';
 import { useDiagramPlayback } from '@/hooks/useDiagramPlayback';
 import { getDiagramTitle } from '@/locales/diagramText';
@@ -28,7 +30,6 @@ interface Key {
 const DEFAULT_KEY: Key = { root: 'C', mode: 'major' };
 const MAX_CIRCLE_SIZE = 330;
 const CHORD_HEIGHT = 200;
-const CARD_INSET = 2 * (spacing.card + 1);
 
 export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
   const { t } = useTranslation();
@@ -40,8 +41,8 @@ export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
     () => resolveDiagram({ type: 'circle_of_fifths', params: key }, { preferFlats }),
     [key, preferFlats],
   );
-  const chord = circle.chords[chordIndex]!;
   const sequenceIndex = useSoundingKeyChordIndex(circle);
+  const chord = circle.chords[sequenceIndex ?? chordIndex]!;
   const soundingIndex = useDiagramPlayback(chord).isPlaying ? chordIndex : sequenceIndex;
 
   function selectKey({ root, mode }: Key): void {
@@ -59,7 +60,7 @@ export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
       <View style={styles.circle}>
         <CircleDiagram
           circle={circle}
-          size={Math.min(contentWidth, MAX_CIRCLE_SIZE)}
+          size={clamp(contentWidth, MIN_TOUCHABLE_CIRCLE_SIZE, MAX_CIRCLE_SIZE)}
           soundingChordIndex={soundingIndex}
           onSelectKey={selectKey}
         />
@@ -73,13 +74,18 @@ export function CircleScreen({ route }: RootScreenProps<'Circle'>) {
       />
       <Card style={styles.chordCard}>
         <DiagramHeading diagram={chord} />
-        <DiagramView diagram={chord} width={contentWidth - CARD_INSET} height={CHORD_HEIGHT} />
+        <DiagramView
+          diagram={chord}
+          width={contentWidth - CARD_INSET}
+          height={CHORD_HEIGHT}
+          isAnimated
+        />
       </Card>
     </ToolScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center' },
+  circle: { alignItems: 'center', marginHorizontal: -spacing.gutter },
   chordCard: { gap: spacing.small },
 });

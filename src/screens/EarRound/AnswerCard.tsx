@@ -3,12 +3,14 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Ear from 'lucide-react-native/icons/ear';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clamp } from '@/lib/clamp';
+import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramActions } from '@/components/DiagramActions';
 import { DiagramView } from '@/components/DiagramView';
-import { useToolDimensions } from '@/components/ToolScreen/layout';
+import { CARD_INSET, useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { ResolvedChoice } from '@/lib/earTraining/choiceDiagrams';
@@ -20,12 +22,13 @@ import { useTheme } from '@/themes/useTheme';
 import type { ChoiceStatus } from './ChoiceButton';
 import { useIsCompact } from './useIsCompact';
 
-const CARD_INSET = 2 * (spacing.card + 1);
 /** About what the rest of the page needs, without the safe areas. */
 const RESERVED_HEIGHT = 510;
 const COMPACT_RESERVED_HEIGHT = 430;
 const MIN_NECK_HEIGHT = 118;
 const MAX_NECK_HEIGHT = 300;
+/** Keeps the verdict on one line. */
+const MAX_FONT_SCALE = 1.5;
 
 const HEADINGS = {
   correct: { Icon: CircleCheck, color: 'successText' },
@@ -50,7 +53,7 @@ export function AnswerCard(props: AnswerCardProps) {
   const { choice, diagram, status, isAnsweredCorrectly, isDescending } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = usePageSize();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const { contentWidth } = useToolDimensions();
@@ -58,8 +61,9 @@ export function AnswerCard(props: AnswerCardProps) {
   const headingKey = getHeadingKey(status, isAnsweredCorrectly);
   const { Icon, color } = HEADINGS[headingKey];
 
-  const availableHeight =
-    height - insets.top - insets.bottom - (isCompact ? COMPACT_RESERVED_HEIGHT : RESERVED_HEIGHT);
+  const reservedHeight = fontScale * (isCompact ? COMPACT_RESERVED_HEIGHT : RESERVED_HEIGHT);
+  const availableHeight = height - insets.top - insets.bottom - reservedHeight;
+  const minNeckHeight = MIN_NECK_HEIGHT * clamp(fontScale, 1, MAX_FONT_SCALE);
   const Container = isCompact ? View : Card;
 
   return (
@@ -68,7 +72,12 @@ export function AnswerCard(props: AnswerCardProps) {
         <View style={styles.fill}>
           <View style={styles.verdict}>
             <Icon size={16} color={colors[color]} />
-            <Text variant="label" color={color} style={styles.fill}>
+            <Text
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.fill}
+            >
               {t(`earTraining.${headingKey}`)}
             </Text>
           </View>
@@ -81,7 +90,8 @@ export function AnswerCard(props: AnswerCardProps) {
       <DiagramView
         diagram={diagram}
         width={contentWidth - (isCompact ? 0 : CARD_INSET)}
-        height={Math.min(Math.max(availableHeight, MIN_NECK_HEIGHT), MAX_NECK_HEIGHT)}
+        height={clamp(availableHeight, minNeckHeight, MAX_NECK_HEIGHT)}
+        isAnimated
       />
       <View
         style={[

@@ -2,8 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { accentColors, radii, sizes, spacing } from '@/themes/tokens';
@@ -28,7 +29,7 @@ interface ChoiceButtonProps {
 export function ChoiceButton({ name, status, isSounding, onPress }: ChoiceButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = usePageSize();
   const isCompact = useIsCompact();
   const { label, Icon, color, backgroundColor, borderColor } = {
     unanswered: {

@@ -1,8 +1,9 @@
 import Snail from 'lucide-react-native/icons/snail';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { SoundWave } from '@/components/SoundWave';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -25,7 +26,7 @@ interface PromptPanelProps {
 export function PromptPanel({ question, isPlaying, onReplay }: PromptPanelProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = usePageSize();
   const isCompact = useIsCompact();
 
   return (
@@ -38,7 +39,7 @@ export function PromptPanel({ question, isPlaying, onReplay }: PromptPanelProps)
           {getQuestionCue(question)}
         </Text>
       </View>
-      <SoundWave height={height * WAVE_HEIGHT_FRACTION} isMoving={isPlaying} />
+      <SoundWave height={(height * WAVE_HEIGHT_FRACTION) / fontScale} isMoving={isPlaying} />
       <View style={styles.buttons}>
         <Button
           icon={Volume2}

@@ -10,8 +10,10 @@ import type { RoundScore } from '@/lib/earTraining/round';
 import { accentColors, radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-/** From this streak the flame is lit. */
+/** From this streak the icon is filled. */
 const MIN_HIGHLIGHTED_STREAK = 3;
+/** Keeps the three figures on one line. */
+const MAX_FONT_SCALE = 1.3;
 
 function Segment({ result, isCurrent }: { result: boolean | undefined; isCurrent: boolean }) {
   const { colors } = useTheme();
@@ -47,10 +49,16 @@ export function RoundProgress({ questionIndex, score }: RoundProgressProps) {
         ))}
       </View>
       <View style={styles.figures}>
-        <Text variant="callout" color="secondaryText" isTabular style={styles.questionNumber}>
+        <Text
+          variant="callout"
+          color="secondaryText"
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.questionNumber}
+        >
           {t('earTraining.questionNumber', { number: questionIndex + 1, total: QUESTION_COUNT })}
         </Text>
-        <Text variant="label" isTabular>
+        <Text variant="label" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('earTraining.currentScore', { count: score.correctCount })}
         </Text>
         <View style={styles.streak}>
@@ -59,7 +67,12 @@ export function RoundProgress({ questionIndex, score }: RoundProgressProps) {
             color={colors[streakColor]}
             fill={isHighlighted ? accentColors.warning : 'none'}
           />
-          <Text variant="label" color={streakColor} isTabular>
+          <Text
+            variant="label"
+            color={streakColor}
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {t('earTraining.streak', { count: score.streak })}
           </Text>
         </View>

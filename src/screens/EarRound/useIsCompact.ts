@@ -1,8 +1,9 @@
-import { useWindowDimensions } from 'react-native';
+import { usePageSize } from '@/hooks/usePageSize';
 
 const MIN_REGULAR_HEIGHT = 740;
 
-/** Whether the window needs the smaller layout to show a question and its choices together. */
+/** Whether the page needs the smaller layout to show a question and its choices together. */
 export function useIsCompact(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = usePageSize();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
 }

@@ -1,8 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { PASS_SCORE } from '@/lib/earTraining/history';
@@ -24,7 +25,7 @@ interface LevelButtonProps {
 export function LevelButton({ exercise, bestScore, isRecommended, onPress }: LevelButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = usePageSize();
   const { type, level } = exercise;
   const name = t(`earTraining.exercises.${type}.levels.level${level}.name`);
   const isPassed = bestScore !== null && bestScore >= PASS_SCORE;

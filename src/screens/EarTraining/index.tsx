@@ -25,7 +25,7 @@ export function EarTrainingScreen({ navigation }: RootScreenProps<'EarTraining'>
   useEffect(() => () => stopDiagram(), [stopDiagram]);
 
   return (
-    <Screen header="back" title={t('earTraining.title')} contentStyle={styles.content}>
+    <Screen header="back" title={t('tools.names.EarTraining')} contentStyle={styles.content}>
       {isLoaded ? (
         <View style={styles.cards}>
           <Overview history={history} />

@@ -1,8 +1,9 @@
 import type { ResolvedDiagram } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramActions } from '@/components/DiagramActions';
 import { DiagramView } from '@/components/DiagramView';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,7 @@ interface LargeCardProps {
 }
 
 function LargeCard({ card, caption, hasTextBelow }: LargeCardProps) {
-  const window = useWindowDimensions();
+  const window = usePageSize();
   const insets = useSafeAreaInsets();
   const density = useIsCompact() ? 'compact' : 'regular';
   const width = Math.min(window.width - 2 * spacing.gutter, MAX_DIAGRAM_WIDTH);
@@ -64,7 +65,7 @@ function LargeCard({ card, caption, hasTextBelow }: LargeCardProps) {
       <Text color="secondaryText" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
         {caption}
       </Text>
-      <DiagramView diagram={card} width={width} height={height} />
+      <DiagramView diagram={card} width={width} height={height} isAnimated />
     </View>
   );
 }

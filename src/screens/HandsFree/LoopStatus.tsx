@@ -3,8 +3,9 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Waveform } from '@/components/Waveform';
@@ -40,7 +41,7 @@ interface LoopStatusProps {
 export function LoopStatus({ status, notice, onPause, onSkip }: LoopStatusProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth } = usePageSize();
   const isCompact = useIsCompact();
   const hasVoiceReplies = usePreference('voiceReplies');
   const changePreferences = useChangePreferences();

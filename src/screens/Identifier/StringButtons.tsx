@@ -2,7 +2,7 @@ import { MUTED_FRET } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { NeckPosition } from '@/components/NeckDiagram/types';
+import type { NeckPosition } from '@/lib/diagrams/neckGeometry';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { describePosition } from '@/locales/diagramText';

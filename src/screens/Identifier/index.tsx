@@ -8,7 +8,8 @@ import { LabelModeControl } from '@/components/LabelModeControl';
 import { ScrollingNeck } from '@/components/ScrollingNeck';
 import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
-import { CaptionedGroup, FullBleed, useToolDimensions } from '@/components/ToolScreen/layout';
+import { CaptionedGroup, FullBleed } from '@/components/ToolScreen/layout';
+import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getDiagramCaption } from '@/locales/diagramText';
@@ -27,7 +28,7 @@ export function IdentifierScreen() {
   const { shape, status, readings, reading, togglePosition, setFrets, selectReading } =
     useShapeIdentifier();
   const [labelMode, setLabelMode] = useState<MarkerLabelMode>();
-  const neckContent = useNeckContent(shape, labelMode);
+  const neckContent = useNeckContent(shape, { labelMode });
   const isEmpty = shape.markers.length === 0;
   const title = status === 'named' ? reading?.name : t(`identifier.statuses.${status}`);
   useAnnouncement(isEmpty ? undefined : title);
@@ -70,6 +71,7 @@ export function IdentifierScreen() {
         title={title}
         caption={getCaption()}
         labelMode={labelMode}
+        hasFixedHeight
       />
       <FullBleed>
         <ScrollingNeck

@@ -7,7 +7,7 @@ import {
 } from '@fretside/core';
 import { useCallback, useMemo, useState } from 'react';
 
-import type { NeckPosition } from '@/components/NeckDiagram/types';
+import type { NeckPosition } from '@/lib/diagrams/neckGeometry';
 import { playHaptic } from '@/services/haptics';
 import { usePreference } from '@/stores/preferencesStore';
 

@@ -26,7 +26,13 @@ export function FretTable({ diagram }: { diagram: ResolvedNoteMap }) {
       <Card style={styles.table}>
         <View aria-hidden style={styles.row}>
           {['', ...t('diagrams.stringLetters', { returnObjects: true })].map((letter) => (
-            <Text key={letter} variant="caption" color="secondaryText" style={styles.cell}>
+            <Text
+              key={letter}
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={1.4}
+              style={styles.cell}
+            >
               {letter}
             </Text>
           ))}

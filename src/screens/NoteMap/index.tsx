@@ -13,7 +13,8 @@ import { ScrollingNeckView } from '@/components/DiagramView/NeckView';
 import { ScrollingNeck } from '@/components/ScrollingNeck';
 import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
-import { CaptionedGroup, FullBleed, useToolDimensions } from '@/components/ToolScreen/layout';
+import { CaptionedGroup, FullBleed } from '@/components/ToolScreen/layout';
+import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { WHOLE_NECK } from '@/lib/diagrams/neckGeometry';
@@ -63,12 +64,13 @@ export function NoteMapScreen({ route }: RootScreenProps<'NoteMap'>) {
       }
     >
       {diagram ? (
-        <DiagramHeading diagram={diagram} />
+        <DiagramHeading diagram={diagram} hasFixedHeight />
       ) : (
         <DiagramHeading
           diagram={null}
           title={t('noteMap.emptyTitle')}
           caption={t('noteMap.emptyCaption')}
+          hasFixedHeight
         />
       )}
       <FullBleed>

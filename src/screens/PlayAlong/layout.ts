@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { listChartBars, listChartRows } from '@/lib/playAlong/chart';
 import { sizes, spacing } from '@/themes/tokens';
 
@@ -32,7 +32,7 @@ const SHORT_SIZES = {
 };
 
 export function usePlayAlongLayout() {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = usePageSize();
   const contentWidth = width - 2 * spacing.gutter;
   const isShort = height < MIN_REGULAR_HEIGHT;
   return {

@@ -2,8 +2,9 @@ import { type Genre, GENRES } from '@fretside/core';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { SafetyNotice } from '@/components/SafetyNotice';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -44,7 +45,7 @@ export function ProgressionsScreen() {
   const { t } = useTranslation();
   const isVisitor = useSessionStore((state) => state.account === null);
   const [selectedGenre, setSelectedGenre] = useState<Genre | null>(null);
-  const gridWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const gridWidth = usePageSize().width - 2 * spacing.gutter;
   const columnCount = Math.ceil(gridWidth / MAX_COVER_SIZE);
   const coverSize = (gridWidth - (columnCount - 1) * spacing.medium) / columnCount;
   const rows = useMemo(

@@ -1,8 +1,9 @@
 import { resolveDiagram } from '@fretside/core';
 import { useMemo } from 'react';
 
+import { getPositionKey } from '@/lib/diagrams/neckGeometry';
 import { NeckDiagram } from '@/components/NeckDiagram';
-import type { DrawnMarker } from '@/components/NeckDiagram/types';
+import type { DrawnMarker } from '@/lib/diagrams/drawnMarkers';
 
 import { createShapeSpec, listAlternatives, type ShapeSelection } from './shapeSelection';
 
@@ -22,9 +23,7 @@ export function ShapeOverview({ selection, width }: { selection: ShapeSelection;
       ...listMarkers(selection, false),
     ];
     // Shapes share positions; the last marker of each wins.
-    const entries = allMarkers.map(
-      (marker) => [`${marker.stringIndex}.${marker.fret}`, marker] as const,
-    );
+    const entries = allMarkers.map((marker) => [getPositionKey(marker), marker] as const);
     return [...new Map(entries).values()];
   }, [selection]);
 

@@ -6,9 +6,8 @@ import { DiagramView } from '@/components/DiagramView';
 import { LabelModeControl } from '@/components/LabelModeControl';
 import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
-import { useToolDimensions } from '@/components/ToolScreen/layout';
+import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ChordPickers, ShapeChips } from './ShapeControls';
@@ -54,9 +53,10 @@ export function ShapesScreen({ route }: RootScreenProps<'Shapes'>) {
         width={contentWidth}
         height={neckHeight * NECK_HEIGHT_FACTOR}
         labelMode={labelMode}
+        isAnimated
       />
-      <ShapeOverview selection={selection} width={contentWidth} />
       <ShapeChips selection={selection} onChange={updateSelection} />
+      <ShapeOverview selection={selection} width={contentWidth} />
       <LabelModeControl layout={diagram} value={labelMode} onChange={setLabelMode} />
     </ToolScreen>
   );

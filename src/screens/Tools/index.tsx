@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SafetyNotice } from '@/components/SafetyNotice';
-import { useToolDimensions } from '@/components/ToolScreen/layout';
+import { CARD_INSET, useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { Screen } from '@/components/ui/Screen';
 import { getMeter } from '@/lib/audio/meter';
 import { useEarHistoryStore } from '@/stores/earHistoryStore';
@@ -21,7 +21,6 @@ import {
 } from './drawings';
 import { ToolTile } from './ToolTile';
 
-const TILE_INSET = 2 * (spacing.card + 1);
 const MAX_NECK_WIDTH = 150;
 const NOTE_MAP_HEIGHT = 96;
 
@@ -49,7 +48,7 @@ export function ToolsScreen() {
   const isVisitor = useSessionStore((state) => state.account === null);
   const tuning = useSelectedTuning();
   const bestStreak = useEarHistoryStore((state) => state.value.bestStreak);
-  const neckWidth = Math.min((contentWidth - spacing.medium) / 2 - TILE_INSET, MAX_NECK_WIDTH);
+  const neckWidth = Math.min((contentWidth - spacing.medium) / 2 - CARD_INSET, MAX_NECK_WIDTH);
 
   return (
     <Screen header="tab" title={t('tools.title')} footer={isVisitor && <SafetyNotice />}>
@@ -86,7 +85,7 @@ export function ToolsScreen() {
           <CircleDrawing />
         </ToolTile>
         <ToolTile route="NoteMap" caption={t('tools.captions.NoteMap')}>
-          <NeckDrawing {...NOTE_MAP} width={contentWidth - TILE_INSET} height={NOTE_MAP_HEIGHT} />
+          <NeckDrawing {...NOTE_MAP} width={contentWidth - CARD_INSET} height={NOTE_MAP_HEIGHT} />
         </ToolTile>
       </View>
     </Screen>

@@ -1,8 +1,9 @@
 import type { DiagramSpec } from '@fretside/core';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramCard } from '@/components/DiagramCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,7 +24,7 @@ export function CardPager({ specs, renderActions }: CardPagerProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [cardIndex, setCardIndex] = useState(0);
   const hasSeveralCards = specs.length > 1;
-  const fullWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const fullWidth = usePageSize().width - 2 * spacing.gutter;
   const cardWidth = hasSeveralCards ? fullWidth - NEXT_CARD_INSET : fullWidth;
   const cardInterval = cardWidth + CARD_GAP;
   const position = { position: cardIndex + 1, total: specs.length };

@@ -1,8 +1,9 @@
 import { MAX_MESSAGE_LENGTH } from '@fretside/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/stores/connectivityStore';
@@ -57,7 +58,7 @@ function usePreparedQuestion(): void {
 export function Composer() {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = usePageSize();
   const isOnline = useIsOnline();
   const isSending = useChatStore(selectIsSending);
   const isRecording = useIsRecording();

@@ -1,7 +1,8 @@
 import type { DiagramSpec } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramCard } from '@/components/DiagramCard';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/themes/tokens';
@@ -14,7 +15,7 @@ const EXAMPLE_SPEC: DiagramSpec = { type: 'chord_voicing', params: { voicingId: 
 /** Shows what the tutor does to someone who cannot use it now. It needs no network. */
 export function Preview({ isExpired = false }: { isExpired?: boolean }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width } = usePageSize();
 
   return (
     <EdgeFades>
