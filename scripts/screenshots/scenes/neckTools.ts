@@ -41,6 +41,15 @@ async function captureChords({ press, capture, page }: SceneContext) {
   await capture('neck-chords-detail', { isMainScreen: true });
   await press('Show Bm7 fullscreen');
   await capture('neck-chords-fullscreen', { isMainScreen: true, isLandscape: true });
+  await press('Close fullscreen');
+  await press('Back');
+  await searchField.fill('F#7#9');
+  await page
+    .getByRole('button', { name: /^F♯7♯9\. / })
+    .first()
+    .click();
+  await page.getByText('Notes', { exact: true }).click();
+  await capture('neck-chords-double-sharp', { isMainScreen: true });
 }
 
 async function captureShapes(context: SceneContext) {

@@ -4,9 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getToolRoute } from '@/lib/diagrams/toolRoutes';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { getToolRoute } from '@/lib/diagrams/toolRoutes';
 import { sizes } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 

@@ -4,14 +4,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_INSET } from '@/components/ToolScreen/useToolDimensions';
-import { clamp } from '@/lib/clamp';
-import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramActions } from '@/components/DiagramActions';
 import { DiagramView } from '@/components/DiagramView';
+import { CARD_INSET } from '@/components/ToolScreen/useToolDimensions';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { usePageSize } from '@/hooks/usePageSize';
 import { useResolvedDiagram } from '@/hooks/useResolvedDiagram';
+import { clamp } from '@/lib/clamp';
 import { getDiagramCaption, getDiagramSummary, getDiagramTitle } from '@/locales/diagramText';
 import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -77,7 +77,6 @@ export const DiagramCard = memo(function DiagramCard({ spec, width }: DiagramCar
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
             adjustsFontSizeToFit
-            minimumFontScale={0.8}
           >
             {getDiagramCaption(diagram)}
           </Text>

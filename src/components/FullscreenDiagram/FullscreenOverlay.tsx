@@ -8,11 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlayButton } from '@/components/DiagramActions/PlayButton';
 import { DiagramView } from '@/components/DiagramView';
 import { ScrollingNeckView } from '@/components/DiagramView/NeckView';
+import { HandsFreeBadge } from '@/components/HandsFreeBadge';
 import { LabelModeControl } from '@/components/LabelModeControl';
 import { IconButton } from '@/components/ui/IconButton';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useDiagramPlaybackStore } from '@/stores/diagramPlaybackStore';
 import { type FullscreenRequest, useFullscreenDiagramStore } from '@/stores/fullscreenDiagramStore';
+import { useHandsFreeStatusStore } from '@/stores/handsFree/handsFreeStatusStore';
 import { useAppScope } from '@/stores/scopeContext';
 import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -52,6 +54,7 @@ export function FullscreenOverlay({ request }: { request: FullscreenRequest }) {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const closeFullscreen = useFullscreenDiagramStore((state) => state.closeFullscreen);
+  const handsFreeStatus = useHandsFreeStatusStore((state) => state.status);
   const [labelMode, setLabelMode] = useState(request.labelMode);
   useLandscapeSession(closeFullscreen);
 
@@ -82,7 +85,8 @@ export function FullscreenOverlay({ request }: { request: FullscreenRequest }) {
       <View style={styles.header}>
         <IconButton icon={X} label={t('diagrams.closeFullscreen')} onPress={closeFullscreen} />
         <FullscreenTitle diagram={diagram} />
-        {labelledLayout && (
+        {handsFreeStatus && <HandsFreeBadge {...handsFreeStatus} />}
+        {!handsFreeStatus && labelledLayout && (
           <LabelModeControl
             layout={labelledLayout}
             value={labelMode}

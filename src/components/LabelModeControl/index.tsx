@@ -1,8 +1,8 @@
 import type { MarkerLabelMode, NeckLayout } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
 
-import { getLabelMode } from '@/lib/diagrams/drawnMarkers';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { getLabelMode } from '@/lib/diagrams/drawnMarkers';
 
 interface LabelModeControlProps {
   layout: NeckLayout;

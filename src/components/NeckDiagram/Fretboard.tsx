@@ -2,8 +2,8 @@ import { STANDARD_TUNING } from '@fretside/core';
 import { memo } from 'react';
 import { Line, Path, Rect } from 'react-native-svg';
 
-import { clamp } from '@/lib/clamp';
 import { SvgLabel } from '@/components/SvgLabel';
+import { clamp } from '@/lib/clamp';
 import type { NeckGeometry } from '@/lib/diagrams/neckGeometry';
 import { createCirclePath } from '@/lib/diagrams/svgPaths';
 import { useTheme } from '@/themes/useTheme';

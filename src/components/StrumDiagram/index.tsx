@@ -2,8 +2,8 @@ import type { StrumSlot } from '@fretside/core';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { clamp } from '@/lib/clamp';
 import { SvgLabel } from '@/components/SvgLabel';
+import { clamp } from '@/lib/clamp';
 import { describeStrum } from '@/locales/diagramText';
 import { accentColors } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DiagramActions } from '@/components/DiagramActions';
 import { Text } from '@/components/ui/Text';
 import { getDiagramCaption, getDiagramTitle } from '@/locales/diagramText';
-import { spacing } from '@/themes/tokens';
+import { sizes, spacing } from '@/themes/tokens';
 
 interface DiagramHeadingProps {
   /** Null leaves out the buttons. */
@@ -41,6 +41,11 @@ export function DiagramHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  heading: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   texts: { flex: 1 },
 });

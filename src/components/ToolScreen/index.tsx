@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useAskTutor } from '@/hooks/useAskTutor';
 import { useStopDiagramOnBlur } from '@/hooks/useDiagramPlayback';
+import { usePageSize } from '@/hooks/usePageSize';
 import { spacing } from '@/themes/tokens';
 
 /** In a shorter window, or with larger text, the button scrolls with the page. */

@@ -12,8 +12,8 @@ import { LabelModeControl } from '@/components/LabelModeControl';
 import { ToolScreen } from '@/components/ToolScreen';
 import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
 import { CaptionedGroup, FullBleed } from '@/components/ToolScreen/layout';
-import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { ToneTable } from '@/components/ToolScreen/ToneTable';
+import { useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 
 import { ShapeStrip } from './ShapeStrip';
 

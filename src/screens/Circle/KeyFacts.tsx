@@ -3,10 +3,10 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { usePageSize } from '@/hooks/usePageSize';
 import { getKeyName, getSignatureText } from '@/locales/diagramText';
 import { sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';

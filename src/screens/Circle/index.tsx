@@ -3,8 +3,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCHABLE_CIRCLE_SIZE } from '@/lib/diagrams/circleGeometry';
-import { clamp } from '@/lib/clamp';
 import { CircleDiagram } from '@/components/CircleDiagram';
 import { DiagramView } from '@/components/DiagramView';
 import { useSoundingKeyChordIndex } from '@/components/DiagramView/CircleView';
@@ -13,6 +11,8 @@ import { DiagramHeading } from '@/components/ToolScreen/DiagramHeading';
 import { CARD_INSET, useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { Card } from '@/components/ui/Card';
 import { useDiagramPlayback } from '@/hooks/useDiagramPlayback';
+import { clamp } from '@/lib/clamp';
+import { MIN_TOUCHABLE_CIRCLE_SIZE } from '@/lib/diagrams/circleGeometry';
 import { getDiagramTitle } from '@/locales/diagramText';
 import type { RootScreenProps } from '@/navigation/routes';
 import { playHaptic } from '@/services/haptics';

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clamp } from '@/lib/clamp';
-import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramActions } from '@/components/DiagramActions';
 import { DiagramView } from '@/components/DiagramView';
 import { CARD_INSET, useToolDimensions } from '@/components/ToolScreen/useToolDimensions';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { usePageSize } from '@/hooks/usePageSize';
+import { clamp } from '@/lib/clamp';
 import type { ResolvedChoice } from '@/lib/earTraining/choiceDiagrams';
 import { getAnswerDetail, getAnswerHint, getAnswerName } from '@/locales/earTrainingText';
 import { usePreference } from '@/stores/preferencesStore';

@@ -4,9 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { usePageSize } from '@/hooks/usePageSize';
 import { accentColors, radii, sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 

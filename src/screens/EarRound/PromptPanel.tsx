@@ -3,10 +3,10 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { SoundWave } from '@/components/SoundWave';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { usePageSize } from '@/hooks/usePageSize';
 import type { ClipOptions } from '@/lib/audio/guitarClips';
 import type { Question } from '@/lib/earTraining/questions';
 import { getQuestionCue } from '@/locales/earTrainingText';

@@ -3,9 +3,9 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { usePageSize } from '@/hooks/usePageSize';
 import { PASS_SCORE } from '@/lib/earTraining/history';
 import type { Exercise } from '@/lib/earTraining/levels';
 import { QUESTION_COUNT } from '@/lib/earTraining/questions';

@@ -2,9 +2,9 @@ import { MUTED_FRET } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { NeckPosition } from '@/lib/diagrams/neckGeometry';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { NeckPosition } from '@/lib/diagrams/neckGeometry';
 import { describePosition } from '@/locales/diagramText';
 import { usePreference } from '@/stores/preferencesStore';
 import { sizes, spacing } from '@/themes/tokens';

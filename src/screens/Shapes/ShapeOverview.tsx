@@ -1,9 +1,9 @@
 import { resolveDiagram } from '@fretside/core';
 import { useMemo } from 'react';
 
-import { getPositionKey } from '@/lib/diagrams/neckGeometry';
 import { NeckDiagram } from '@/components/NeckDiagram';
 import type { DrawnMarker } from '@/lib/diagrams/drawnMarkers';
+import { getPositionKey } from '@/lib/diagrams/neckGeometry';
 
 import { createShapeSpec, listAlternatives, type ShapeSelection } from './shapeSelection';
 
