@@ -7,9 +7,14 @@ export interface Connectivity {
 
 export const expoConnectivity: Connectivity = {
   subscribe(listener) {
-    // `isInternetReachable` is false on Android networks that block Google's probe but reach us.
-    const reportState = (state: NetworkState) => listener(state.isConnected !== false);
-    void getNetworkStateAsync().then(reportState);
+    let hasReported = false;
+    function reportState({ isConnected }: NetworkState): void {
+      hasReported = true;
+      // `isInternetReachable` is false on Android networks that block Google's probe but reach us.
+      listener(isConnected !== false);
+    }
+    // On iOS this query can time out, and then reports no connection after a newer event.
+    void getNetworkStateAsync().then((state) => hasReported || reportState(state));
     const subscription = addNetworkStateListener(reportState);
     return () => subscription.remove();
   },

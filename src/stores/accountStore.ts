@@ -8,6 +8,8 @@ import {
 import * as z from 'zod';
 import { createStore } from 'zustand';
 
+import { coalesceCalls } from '@/lib/coalesceCalls';
+
 import { readAccountCopy, writeAccountCopy } from './accountCopy';
 import { subscribeToResume } from './connectivityStore';
 import { createPreferencesSync } from './preferencesSync';
@@ -24,7 +26,9 @@ interface AccountState {
   profile: Profile | null;
   /** Why the last refresh failed, or null. */
   loadError: unknown;
-  /** Never rejects. Concurrent calls share one request. */
+  /** Resolves when the first refresh has finished or failed. */
+  initialLoad: Promise<void>;
+  /** Reads the account as it is after this call. Never rejects. */
   refreshAccount: () => Promise<void>;
   setPlanStatus: (planStatus: PlanStatus) => void;
   setBalance: (balance: CreditBalance) => void;
@@ -32,19 +36,15 @@ interface AccountState {
 
 export function createAccountStore(account: AccountScope) {
   const { backend } = account.app.services;
-  let runningRefresh: Promise<void> | null = null;
   /** Counts purchases and turns, whose results are newer than a read that was already under way. */
   let localUpdateCount = 0;
+  const refreshAccount = coalesceCalls(() => loadAccount().catch(handleLoadError));
 
   const store = createStore<AccountState>(() => ({
     profile: null,
     loadError: null,
-    refreshAccount() {
-      runningRefresh ??= loadAccount()
-        .catch(handleLoadError)
-        .finally(() => (runningRefresh = null));
-      return runningRefresh;
-    },
+    initialLoad: refreshAccount(),
+    refreshAccount,
     setPlanStatus: updateProfile,
     setBalance: (balance) => updateProfile({ balance }),
   }));
@@ -62,6 +62,7 @@ export function createAccountStore(account: AccountScope) {
   }
 
   async function loadAccount(): Promise<void> {
+    if (account.isDisposed) return;
     store.setState({ loadError: null });
     const updateCountBeforeRead = localUpdateCount;
     const isCurrent = () => localUpdateCount === updateCountBeforeRead;
@@ -88,8 +89,6 @@ export function createAccountStore(account: AccountScope) {
   void readAccountCopy(account, PROFILE_FORMAT).then((storedProfile) => {
     store.setState(({ profile }) => ({ profile: profile ?? storedProfile }));
   });
-  const { refreshAccount } = store.getState();
-  void refreshAccount();
   account.onDispose(subscribeToResume(account.app, () => void refreshAccount()));
 
   return store;

@@ -40,7 +40,7 @@ export function createSessionStore(app: AppScope) {
       const { preferences } = app.getInstance(createPreferencesStore).getState().value;
       const response = await backend.callFunction('verifyCode', { email, code, preferences });
       const account = openAccount(await backend.signInWithToken(response.customToken));
-      await account.getInstance(createAccountStore).getState().refreshAccount();
+      await account.getInstance(createAccountStore).getState().initialLoad;
       return { account, inviteOutcome: response.inviteOutcome };
     },
     signOut: () => backend.signOut(),

@@ -5,11 +5,13 @@ const CONTROL_ROLE = /^(button|tab|radio|link|checkbox)$/;
 /** Waits for an enabled control with this label, and presses it. The topmost match wins. */
 export async function pressControl(label) {
   const control = await waitFor(() => {
-    const controls = screen
-      .getAllByLabelText(label)
-      .filter(({ props }) => CONTROL_ROLE.test(props.role ?? props.accessibilityRole));
-    expect(controls.at(-1)).toBeEnabled();
-    return controls.at(-1);
+    // A failing `getAllBy` query would format the whole element tree at each attempt.
+    const match = screen
+      .queryAllByLabelText(label)
+      .findLast(({ props }) => CONTROL_ROLE.test(props.role ?? props.accessibilityRole));
+    if (!match) throw new Error(`No control has the label ${label}`);
+    expect(match).toBeEnabled();
+    return match;
   });
   await act(async () => fireEvent.press(control));
 }

@@ -8,6 +8,8 @@ import { setLogLevel } from 'firebase/firestore/lite';
 import { createApp } from '@/App';
 import { createFirebaseBackend } from '@/services/backend/firebaseBackend';
 import { createPersistentAuth } from '@/services/backend/persistentAuth';
+import { createAccountStore } from '@/stores/accountStore';
+import { createSessionStore } from '@/stores/sessionStore';
 
 import { TEST_PROFILE } from '../../dev/backendProfiles';
 import { createEmulatorClients } from '../../dev/emulatorClients';
@@ -65,6 +67,12 @@ function interceptNetwork(connectivity) {
   return network;
 }
 
+/** A slow first read would otherwise race with the test, and could show a turn's reserved credit. */
+async function waitForAccountLoad(scope) {
+  const { account } = scope.getInstance(createSessionStore).getState();
+  await act(async () => account?.getInstance(createAccountStore).getState().initialLoad);
+}
+
 /**
  * Starts the whole app against the test backend, with fake devices. `account` holds options for
  * `createTestAccount`, which is then signed in. A second call in one test is a restart: it closes
@@ -107,6 +115,7 @@ export async function renderApp({ account, isOnline = true, billing = createFake
     await deleteApp(clients.auth.app);
   };
   await screen.findByLabelText('Progressions');
+  await waitForAccountLoad(scope);
 
   return {
     account: testAccount,

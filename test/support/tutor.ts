@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { enterText, pressControl } from './interactions';
 
@@ -18,8 +18,10 @@ export async function openConversation(title) {
   await pressControl(title);
 }
 
+export const isChatUrl = (url) => url.endsWith('/chat');
+
 export function countChatRequests(app) {
-  return app.network.requestUrls.filter((url) => url.endsWith('/chat')).length;
+  return app.network.requestUrls.filter(isChatUrl).length;
 }
 
 /**
@@ -36,6 +38,25 @@ export function interceptNextRequest({ network }, isMatch, handleRequest) {
 }
 
 export const rejectRequest = () => Promise.reject(new TypeError('Network request failed'));
+
+/** Lets the server answer the next matching request, and keeps the reply until it is released. */
+export function holdNextReply(app, isMatch = isChatUrl) {
+  let releaseReply;
+  const release = new Promise((resolve) => (releaseReply = resolve));
+  const serverAnswer = new Promise((resolve) => {
+    interceptNextRequest(app, isMatch, async (sendRequest) => {
+      const response = await sendRequest();
+      resolve();
+      await release;
+      return response;
+    });
+  });
+  return { waitForServer: () => act(() => serverAnswer), releaseReply };
+}
+
+export function loseNextReply(app) {
+  interceptNextRequest(app, isChatUrl, (sendRequest) => sendRequest().then(rejectRequest));
+}
 
 export function listStoredConversations({ backend, account }) {
   return backend.listConversations(account.uid);

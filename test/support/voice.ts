@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { queueTestTranscripts } from '../../dev/testBackendClient';
 import { synthesizeUtterance } from './syntheticSpeech';
-import { interceptNextRequest } from './tutor';
+import { interceptNextRequest, isChatUrl } from './tutor';
 
 const UTTERANCE = synthesizeUtterance();
 
@@ -25,8 +25,6 @@ export async function sayAloud(app, transcript) {
 export async function expectMicrophoneClosed({ audio: { controls } }) {
   await waitFor(() => expect(controls.isMicrophoneOpen()).toBe(false));
 }
-
-export const isChatUrl = (url) => url.endsWith('/chat');
 
 /** Answers the next turn with this error code, without reaching the server. */
 export function refuseNextTurn(app, code, retryAfterSeconds) {

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { coalesceCalls } from '@/lib/coalesceCalls';
+
 type ListUpdate<Item> = (items: Item[]) => Item[];
 
 interface ListSource<Item> {
@@ -21,7 +23,7 @@ export interface SyncedListState<Item> {
   loadError: unknown;
   /** Why the last `loadNextPage` failed, or null. */
   nextPageError: unknown;
-  /** Reads the first page, then retries a failed next page. Never rejects. Calls share one request. */
+  /** Reads the first page as it is after this call, then retries a failed next page. Never rejects. */
   refresh: () => Promise<void>;
   /** Never rejects. Concurrent calls share one request. */
   loadNextPage: () => Promise<void>;
@@ -40,7 +42,6 @@ export function createSyncedList<Item extends { id: string }>(
 ): SyncedList<Item> {
   const updatesDuringReads = new Set<ListUpdate<Item>[]>();
   let pageLength = 0;
-  let runningRefresh: Promise<void> | null = null;
   let runningPageLoad: Promise<void> | null = null;
 
   const store = createStore<SyncedListState<Item>>((set, get) => ({
@@ -48,12 +49,7 @@ export function createSyncedList<Item extends { id: string }>(
     hasNextPage: false,
     loadError: null,
     nextPageError: null,
-    refresh() {
-      runningRefresh ??= loadFirstPage()
-        .catch((loadError: unknown) => set({ loadError }))
-        .finally(() => (runningRefresh = null));
-      return runningRefresh;
-    },
+    refresh: coalesceCalls(() => loadFirstPage().catch((loadError: unknown) => set({ loadError }))),
     loadNextPage() {
       runningPageLoad ??= appendNextPage()
         .catch((nextPageError: unknown) => set({ nextPageError }))

@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { createEmail, enterEmailedCode, submitEmail } from '../../../../test/support/signIn';
+import { holdNextReply } from '../../../../test/support/tutor';
 
 const SUBSCRIBER = { plan: 'active', credits: 10 };
 
@@ -144,10 +145,16 @@ describe('account', () => {
     expect(clients.auth.currentUser).not.toBeNull();
   });
 
-  test('an account that was deleted on another device signs out on resuming', async () => {
-    const { backend, setForeground } = await openSettings({ account: SUBSCRIBER });
-    await act(() => backend.callFunction('deleteAccount', {}));
-    await setForeground(true);
+  test('an account that was deleted on another device signs out on resuming, also during an earlier refresh', async () => {
+    const app = await openSettings({ account: SUBSCRIBER });
+    const earlierRefresh = holdNextReply(app, (url) => url.endsWith('/refreshEntitlement'));
+    await app.setForeground(true);
+    await earlierRefresh.waitForServer();
+
+    await act(() => app.backend.callFunction('deleteAccount', {}));
+    await app.setForeground(true);
+    earlierRefresh.releaseReply();
+
     expect(await screen.findByText('Meet your tutor')).toBeOnTheScreen();
   });
 });

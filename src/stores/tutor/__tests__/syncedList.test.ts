@@ -59,6 +59,17 @@ test('concurrent refreshes share one read', async () => {
   expect(reads).toHaveLength(1);
 });
 
+test('a refresh during a read is followed by another read', async () => {
+  const { refresh, getIds, resolveRead } = createTestList();
+  void refresh();
+  await flushPromises();
+  void refresh();
+  await resolveRead('a');
+  await resolveRead('ba');
+
+  expect(getIds()).toBe('ba');
+});
+
 test('a read that began before a deletion does not bring the item back', async () => {
   const { refresh, updateItems, getIds, resolveRead } = createTestList('ab');
   void refresh();
