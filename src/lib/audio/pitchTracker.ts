@@ -4,12 +4,12 @@ import { createNoveltyMeter, MAX_NOVELTY_WINDOW_LENGTH } from './pitch/novelty';
 import { createOnsetDetector } from './pitch/onsetDetector';
 import { createPeakFinder } from './pitch/peaks';
 import { computeAmplitudes, createSpectrumAnalyzer, FFT_LENGTH } from './pitch/spectrum';
+import { getWindowSeconds } from './pitch/windowLength';
 
 const MIN_SAMPLE_RATE = 8000;
 const MIN_WINDOW_SECONDS = 0.045;
 /** A stream can start with mains hum, whose partials a shorter window does not resolve. */
 const MIN_INITIAL_WINDOW_SECONDS = 0.09;
-const MAX_WINDOW_SECONDS = 0.16;
 const NOVELTY_WINDOW_SECONDS = 0.12;
 const MIN_HOP_SECONDS = 0.04;
 /** Chunks are appended in segments, so that the three novelty windows are still in the history. */
@@ -27,7 +27,7 @@ export type PitchTracker = {
 
 /**
  * Creates a streaming pitch tracker for one guitar string at 70-1,400 Hz. It matches spectral peaks
- * to a harmonic series, in a window that starts at the latest pluck. See docs/pitch-tracker.md.
+ * to a harmonic series, in a window that follows the latest pluck. See docs/pitch-tracker.md.
  */
 export function createPitchTracker(sampleRate: number): PitchTracker {
   if (!Number.isFinite(sampleRate) || sampleRate < MIN_SAMPLE_RATE) {
@@ -35,7 +35,6 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
   }
   const decimator = createDecimator(sampleRate);
   const analysisRate = decimator.outputRate;
-  const maxWindowLength = Math.min(FFT_LENGTH, Math.round(MAX_WINDOW_SECONDS * analysisRate));
   const noveltyLength = Math.min(
     MAX_NOVELTY_WINDOW_LENGTH,
     Math.round(NOVELTY_WINDOW_SECONDS * analysisRate),
@@ -65,6 +64,7 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
       samplesSinceOnset = onsetAge;
       minWindowSeconds = MIN_WINDOW_SECONDS;
       isNoveltyFinal = false;
+      pitchHz = null;
       estimator.reset();
     }
     if (samplesSinceOnset >= noveltyLength) updateNovelty();
@@ -79,12 +79,14 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
   }
 
   function estimatePitch(minAmplitude: number): number | null {
-    if (samplesSinceOnset < minWindowSeconds * analysisRate) return null;
-    const windowLength = Math.min(maxWindowLength, samplesSinceOnset);
+    const secondsSinceOnset = samplesSinceOnset / analysisRate;
+    if (secondsSinceOnset < minWindowSeconds) return null;
+    const windowSeconds = getWindowSeconds(secondsSinceOnset, pitchHz);
+    const windowLength = Math.min(FFT_LENGTH, Math.round(windowSeconds * analysisRate));
     updateNovelty();
     computeAmplitudes(analyzer.computeSpectrum(history.subarray(-windowLength)), spectrum);
     const peaks = peakFinder.findPeaks(spectrum, noveltyMeter, windowLength, minAmplitude);
-    return estimator.estimateFundamental(peaks, samplesSinceOnset / analysisRate);
+    return estimator.estimateFundamental(peaks, secondsSinceOnset);
   }
 
   return {
