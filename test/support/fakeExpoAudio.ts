@@ -18,7 +18,10 @@ function createDevice() {
     showPrompt: async () => true,
     /** The time from `play` or a seek until the position moves. */
     outputLatencyMs: 0,
-    isInCall: false,
+    /** In a call, `play` throws, because the session cannot be activated. */
+    playResult: 'playing' as 'playing' | 'error' | 'never',
+    /** The time by which status events reach JavaScript late. */
+    statusDelayMs: 0,
     /** Android's rule: without the focus, a call does not pause the players. */
     hasAudioFocus: false,
     isStorageFull: false,
@@ -110,7 +113,8 @@ class FakeAudioPlayer extends FakeSharedObject {
   }
 
   play(): void {
-    if (device.isInCall) return;
+    if (device.playResult === 'error') throw new Error('session activation failed');
+    if (device.playResult === 'never') return;
     device.session.isActive = true;
     device.hasAudioFocus = true;
     this.moveTo(this.currentTime, true);
@@ -140,7 +144,7 @@ class FakeAudioPlayer extends FakeSharedObject {
     this.anchor = { positionSeconds, timeMs: performance.now() + device.outputLatencyMs };
     this.playing = isPlaying;
     for (const timer of this.timers) clearTimeout(timer);
-    this.timers = [setTimeout(() => this.emitStatus(), 0)];
+    this.timers = [setTimeout(() => this.emitStatus(), device.statusDelayMs)];
     if (!isPlaying) return;
     this.timers.push(setInterval(() => this.emitStatus(), STATUS_INTERVAL_MS));
     if (this.loop) return;
@@ -151,7 +155,7 @@ class FakeAudioPlayer extends FakeSharedObject {
   /** The periodic observer reports the halt before the end notification arrives. */
   private finish(): void {
     this.pause();
-    setTimeout(() => this.emitStatus({ didJustFinish: true }), 5);
+    setTimeout(() => this.emitStatus({ didJustFinish: true }), device.statusDelayMs + 5);
   }
 
   private emitStatus(fields = {}): void {

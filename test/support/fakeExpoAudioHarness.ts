@@ -7,6 +7,12 @@ jest.mock('expo-speech', () => jest.requireActual('./fakeExpoAudio').expoSpeech)
 jest.mock('expo-file-system', () => jest.requireActual('./fakeExpoAudio').expoFileSystem);
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' }, Linking: {} }));
 
+export const ONE_SECOND_CLIP = {
+  samples: new Int16Array(8000),
+  sampleRate: 8000,
+  onsetSeconds: [0],
+};
+
 export const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** Gives each test of the file a coordinator over the real adapters, a fake device and fake timers. */

@@ -1,3 +1,5 @@
+import { convertMidiToFrequency } from '@fretside/core';
+
 import { INT16_FULL_SCALE, PLAYBACK_SAMPLE_RATE, toSampleCount } from './clip';
 import { getBodyStepResponse } from './guitarBody';
 
@@ -88,7 +90,7 @@ export function createPluckedString(midiNote: number): PluckedString {
   if (!Number.isInteger(midiNote) || midiNote < MIN_MIDI_NOTE || midiNote > MAX_MIDI_NOTE) {
     throw new RangeError(`midiNote must be ${MIN_MIDI_NOTE}-${MAX_MIDI_NOTE}, got ${midiNote}`);
   }
-  const frequencyHz = 440 * 2 ** ((midiNote - 69) / 12);
+  const frequencyHz = convertMidiToFrequency(midiNote);
   const loop = designLoop(frequencyHz);
   const excitation = createExcitation(frequencyHz);
 

@@ -17,8 +17,6 @@ interface StrumPatternOptions {
   hasCountIn?: boolean;
   /** Defaults to 1. */
   passCount?: number;
-  /** Ends exactly on the bar line, and lets the last stroke ring into the start. */
-  isLooping?: boolean;
 }
 
 const STROKE_DIRECTIONS: Record<string, Stroke['direction']> = { D: 'down', U: 'up' };
@@ -44,6 +42,7 @@ function assertArrangement({ chords, pattern, bpm }: StrumArrangement): void {
 
 /** The grid of a rendered file. Each time is rounded to a sample on its own, so nothing drifts. */
 function createGrid(arrangement: StrumArrangement, options: StrumPatternOptions) {
+  assertArrangement(arrangement);
   const meter = getMeter(arrangement.timeSignature);
   const secondsPerBeat = getSecondsPerBeat(arrangement.bpm, meter);
   const firstBeat = options.hasCountIn ? -meter.beatsPerBar : 0;
@@ -103,31 +102,48 @@ async function mixClicks(output: Int16Array, grid: Grid, endBeat: number): Promi
   }
 }
 
+/** A loop ends exactly on the bar line, and its last stroke rings into its start. */
+async function renderGrid(arrangement: StrumArrangement, grid: Grid, isLooping: boolean) {
+  const tailSampleCount = isLooping ? 0 : toSampleCount(FINAL_RELEASE_SECONDS);
+  const samples = new Int16Array(grid.getSampleIndex(grid.endBeat) + tailSampleCount);
+  if (!arrangement.isGuitarMuted) await writeStrokes(samples, listStrokeEvents(grid, isLooping));
+  await mixClicks(samples, grid, arrangement.isClickMuted ? 0 : grid.endBeat);
+  return samples;
+}
+
 /** Renders `arrangement` with a click on each beat. Every slot, sounded or not, is a step. */
 export async function renderStrumPattern(
   arrangement: StrumArrangement,
   options: StrumPatternOptions = {},
 ): Promise<Clip> {
-  assertArrangement(arrangement);
-  const { isLooping = false } = options;
   const grid = createGrid(arrangement, options);
-  const tailSampleCount = isLooping ? 0 : toSampleCount(FINAL_RELEASE_SECONDS);
-  const samples = new Int16Array(grid.getSampleIndex(grid.endBeat) + tailSampleCount);
-
-  if (!arrangement.isGuitarMuted) await writeStrokes(samples, listStrokeEvents(grid, isLooping));
-  await mixClicks(samples, grid, arrangement.isClickMuted ? 0 : grid.endBeat);
   return {
-    samples,
+    samples: await renderGrid(arrangement, grid, false),
     sampleRate: PLAYBACK_SAMPLE_RATE,
     onsetSeconds: grid.slots.map((slot) => slot.startIndex / PLAYBACK_SAMPLE_RATE),
   };
 }
 
+/** Renders one pass of `arrangement` and repeats it `passCount` times, to be played as a loop. */
+export async function renderStrumLoop(arrangement: StrumArrangement, passCount: number) {
+  const grid = createGrid(arrangement, {});
+  const pass = await renderGrid(arrangement, grid, true);
+  const getPassStartIndex = (passIndex: number) => grid.getSampleIndex(passIndex * grid.endBeat);
+  const samples = new Int16Array(getPassStartIndex(passCount));
+  for (let passIndex = 0; passIndex < passCount; passIndex++) {
+    // Each start is rounded on its own, so `target` can differ from `pass` by one sample.
+    const target = samples.subarray(getPassStartIndex(passIndex), getPassStartIndex(passIndex + 1));
+    target.set(pass.subarray(0, target.length));
+    target.fill(pass.at(-1)!, pass.length);
+  }
+  return { samples, sampleRate: PLAYBACK_SAMPLE_RATE };
+}
+
 /** Caches every stroke at the length that the slowest tempo needs, so tempo changes only copy. */
-export async function prefetchStrokes(arrangement: StrumArrangement, isCancelled: () => boolean) {
+export async function prefetchStrokes(arrangement: StrumArrangement, signal?: AbortSignal) {
   const grid = createGrid({ ...arrangement, bpm: PLAY_ALONG_TEMPO_RANGE.minBpm }, {});
   for (const { stroke, startIndex, endIndex } of listStrokeEvents(grid, false)) {
-    if (isCancelled()) return;
+    if (signal?.aborted) return;
     await renderStroke(stroke, endIndex - startIndex);
   }
 }

@@ -22,6 +22,7 @@ import { usePlayAlong } from './playAlongContext';
 import { ProgressionStrip } from './ProgressionStrip';
 import { SoundOptions } from './SoundOptions';
 import { Summary } from './Summary';
+import { useStrokePrefetch } from './useStrokePrefetch';
 
 function Footer() {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function Player() {
   const stop = usePlayAlong((state) => state.stop);
   const restart = usePlayAlong((state) => state.restart);
   useKeepAwake(useIsFocused());
+  useStrokePrefetch();
   useFocusEffect(useCallback(() => stop, [stop]));
 
   return (

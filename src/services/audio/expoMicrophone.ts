@@ -20,7 +20,7 @@ export function createExpoMicrophone(): Microphone {
       const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>
         onChunk({ samples: new Float32Array(data), sampleRate }),
       );
-      function stop(): void {
+      function closeStream(): void {
         subscription.remove();
         stream.stop();
         stream.release();
@@ -28,10 +28,10 @@ export function createExpoMicrophone(): Microphone {
       try {
         await stream.start();
       } catch (error) {
-        stop();
+        closeStream();
         throw error;
       }
-      return { stop };
+      return { stop: closeStream };
     },
   };
 }

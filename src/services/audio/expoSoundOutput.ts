@@ -17,7 +17,7 @@ const PLAYBACK_MODE: AudioMode = {
 
 const DIRECTORY_NAME = 'rendered-audio';
 const LOAD_TIMEOUT_MS = 5000;
-/** A player that is not playing this long after `play()` was refused the output, as in a call. */
+/** A player that is not playing this long after `play()` was refused the output. */
 const START_TIMEOUT_MS = 1500;
 /** A player also reports a pause just before its end and between loop items, so it is rechecked. */
 const PAUSE_CONFIRMATION_MS = 200;
@@ -108,16 +108,23 @@ function wrapPlayer(
   }
 
   const subscription = nativePlayer.addListener('playbackStatusUpdate', (status) => {
-    if (status.error) onEvent('failed');
-    else if (status.didJustFinish) onEvent('finished');
-    else if (status.playing) hasStarted = true;
+    if (status.error) return onEvent('failed');
+    if (status.didJustFinish) return onEvent('finished');
+    hasStarted ||= status.playing;
+    // A check that stayed pending could run between the end of a clip and its finish event.
+    if (status.playing) clearTimeout(pauseCheckTimer);
     else if (hasStarted) schedulePauseCheck(PAUSE_CONFIRMATION_MS);
   });
 
   return {
     play() {
-      nativePlayer.play();
-      schedulePauseCheck(START_TIMEOUT_MS);
+      try {
+        nativePlayer.play();
+        schedulePauseCheck(START_TIMEOUT_MS);
+      } catch {
+        // iOS throws when it cannot activate the session, as in a call. That is an interruption.
+        schedulePauseCheck(0, false);
+      }
     },
     // The default tolerance on iOS is unbounded.
     seekTo: (positionSeconds) => nativePlayer.seekTo(positionSeconds, 0, 0),

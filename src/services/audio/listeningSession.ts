@@ -122,29 +122,29 @@ export function startListeningSession(
   function handleLifecycleChange(): void {
     if (phase === 'prompting' || isSettled()) return;
     if (!isForeground()) return settle('backgrounded');
-    if (phase === 'awaitingForeground') run();
+    if (phase === 'awaitingForeground') beginCapture();
   }
 
-  function run(): void {
+  function beginCapture(): void {
     phase = 'running';
     handleOutputChange();
   }
 
-  async function start(): Promise<void> {
+  async function acquirePermission(): Promise<void> {
     const hasPermission = await microphone.hasPermission();
     if (isSettled()) return;
     if (!isForeground()) return settle('backgrounded');
-    if (hasPermission) return run();
+    if (hasPermission) return beginCapture();
 
     phase = 'prompting';
     if (!(await microphone.requestPermission())) return settle('permissionDenied');
     if (isSettled()) return;
-    if (isForeground()) return run();
+    if (isForeground()) return beginCapture();
     phase = 'awaitingForeground';
     setTimer(() => settle('backgrounded'), FOREGROUND_TIMEOUT_MS);
   }
 
-  start().catch(() => settle('failed'));
+  acquirePermission().catch(() => settle('failed'));
   return {
     completion: promise,
     stop: () => settle('stopped'),

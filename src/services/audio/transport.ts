@@ -1,5 +1,3 @@
-import { prefetchStrokes } from '@/lib/audio/strumPattern';
-
 import type { AudioSession } from './audioSession';
 import { createSerialQueue } from './serialQueue';
 import {
@@ -66,13 +64,13 @@ export function createTransport(dependencies: TransportDependencies): ManagedTra
     audiblePlayer = null;
   }
 
-  function stop(failedKind: TransportState['failedKind'] = null): void {
+  function stopProgram(failedKind: TransportState['failedKind'] = null): void {
     releasePlayers();
     resumeBeat = null;
     setState({ status: 'stopped', program: null, failedKind });
   }
 
-  function hold(status: 'paused' | 'suspended'): void {
+  function interruptProgram(status: 'paused' | 'suspended'): void {
     if (audiblePlayer) {
       const { program } = audiblePlayer.track;
       const { beatsPerBar } = getProgramTempo(program);
@@ -84,9 +82,9 @@ export function createTransport(dependencies: TransportDependencies): ManagedTra
   }
 
   function handlePlayerEvent(event: PlayerEvent, program: TransportProgram): void {
-    if (event === 'failed') return stop(program.kind);
-    if (event === 'interrupted') return hold('paused');
-    if (state.program?.kind !== 'playAlong' || !state.program.isLooping) return stop();
+    if (event === 'failed') return stopProgram(program.kind);
+    if (event === 'interrupted') return interruptProgram('paused');
+    if (state.program?.kind !== 'playAlong' || !state.program.isLooping) return stopProgram();
     // The file ended before the looping one could take over.
     releasePlayers();
     resumeBeat = 0;
@@ -150,12 +148,7 @@ export function createTransport(dependencies: TransportDependencies): ManagedTra
     promoteNextPlayer();
     trackPlayer.player.play();
     if (state.status !== 'playing') setState({ status: 'playing' });
-
-    if (program.kind === 'metronome') return;
-    await Promise.all([
-      prefetchStrokes(program.arrangement, isCancelled),
-      hasCountIn && program.isLooping ? continueAsLoop(trackPlayer, isCancelled) : undefined,
-    ]);
+    if (hasCountIn && program.isLooping) await continueAsLoop(trackPlayer, isCancelled);
   }
 
   function beginLoad(program: TransportProgram): void {
@@ -163,7 +156,7 @@ export function createTransport(dependencies: TransportDependencies): ManagedTra
     const ownOperationId = operationId;
     const isCancelled = () => ownOperationId !== operationId;
     loadAndPlay(program, isCancelled).catch(() => {
-      if (!isCancelled()) stop(program.kind);
+      if (!isCancelled()) stopProgram(program.kind);
     });
   }
 
@@ -188,12 +181,12 @@ export function createTransport(dependencies: TransportDependencies): ManagedTra
       setState({ program });
     },
     pause() {
-      if (isTransportRunning(state)) hold('paused');
+      if (isTransportRunning(state)) interruptProgram('paused');
     },
     resume() {
       if (state.status === 'paused' && state.program) startProgram(state.program);
     },
-    stop: () => stop(),
+    stop: () => stopProgram(),
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);
@@ -207,7 +200,7 @@ export function createTransport(dependencies: TransportDependencies): ManagedTra
     handleBlockChange() {
       if (!state.program || !isTransportRunning(state)) return;
       const blockedStatus = getBlockedStatus();
-      if (blockedStatus) hold(blockedStatus);
+      if (blockedStatus) interruptProgram(blockedStatus);
       else if (state.status === 'suspended') startProgram(state.program);
     },
   };

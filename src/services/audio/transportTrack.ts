@@ -1,7 +1,7 @@
 import { PLAYBACK_SAMPLE_RATE } from '@/lib/audio/clip';
 import { getMeter, getSecondsPerBeat, wrapPosition } from '@/lib/audio/meter';
 import { getLeadInSeconds, MIN_LOOP_SECONDS, renderMetronomeLoop } from '@/lib/audio/metronomeLoop';
-import { renderStrumPattern } from '@/lib/audio/strumPattern';
+import { renderStrumLoop, renderStrumPattern } from '@/lib/audio/strumPattern';
 import {
   BEAT_TOLERANCE,
   getPassBeatCount,
@@ -10,7 +10,10 @@ import {
 } from '@/lib/audio/strumTimeline';
 import { encodeWav } from '@/lib/audio/wav';
 
-import type { TransportProgram } from './transportTypes';
+import type { MetronomeProgram, PlayAlongProgram, TransportProgram } from './transportTypes';
+
+/** The music after a count-in lasts at least this long, for the looping file to load and align. */
+const MIN_HANDOVER_SECONDS = 10;
 
 /** How the time in a rendered file maps to beats. Beat 0 is the first beat after any count-in. */
 export interface Track {
@@ -31,36 +34,52 @@ export function getProgramTempo(program: TransportProgram) {
   return { beatsPerBar: meter.beatsPerBar, secondsPerBeat: getSecondsPerBeat(bpm, meter) };
 }
 
+type Rendering = Pick<Track, 'isLooping' | 'firstBeat' | 'cycleBeatCount'> & {
+  samples: Int16Array;
+};
+
+function renderMetronome(program: MetronomeProgram): Rendering {
+  const { beatsPerBar, secondsPerBeat } = getProgramTempo(program);
+  const leadInSeconds = getLeadInSeconds(program.settings);
+  const sampleRate = PLAYBACK_SAMPLE_RATE;
+  return {
+    samples: renderMetronomeLoop({ ...program.settings, sampleRate, leadInSeconds }),
+    isLooping: true,
+    firstBeat: -leadInSeconds / secondsPerBeat,
+    cycleBeatCount: beatsPerBar,
+  };
+}
+
+async function renderPlayAlong(program: PlayAlongProgram, hasCountIn: boolean): Promise<Rendering> {
+  const { arrangement } = program;
+  const { beatsPerBar, secondsPerBeat } = getProgramTempo(program);
+  const cycleBeatCount = getPassBeatCount(arrangement);
+  const countPasses = (seconds: number) => Math.ceil(seconds / (cycleBeatCount * secondsPerBeat));
+
+  if (program.isLooping && !hasCountIn) {
+    const { samples } = await renderStrumLoop(arrangement, countPasses(MIN_LOOP_SECONDS));
+    return { samples, isLooping: true, firstBeat: 0, cycleBeatCount };
+  }
+  const passCount = program.isLooping ? countPasses(MIN_HANDOVER_SECONDS) : 1;
+  const { samples } = await renderStrumPattern(arrangement, { hasCountIn, passCount });
+  return { samples, isLooping: false, firstBeat: hasCountIn ? -beatsPerBar : 0, cycleBeatCount };
+}
+
 /** A file with a count-in never loops: the transport moves on to one without. */
 export async function renderTrack(
   program: TransportProgram,
   hasCountIn: boolean,
 ): Promise<{ track: Track; wavBytes: Uint8Array }> {
-  const { beatsPerBar, secondsPerBeat } = getProgramTempo(program);
-  const sampleRate = PLAYBACK_SAMPLE_RATE;
-  const describeSamples = (
-    samples: Int16Array,
-    layout: Pick<Track, 'isLooping' | 'firstBeat' | 'cycleBeatCount'>,
-  ) => ({
-    track: { program, secondsPerBeat, durationSeconds: samples.length / sampleRate, ...layout },
-    wavBytes: encodeWav(samples, sampleRate),
-  });
-
-  if (program.kind === 'metronome') {
-    const leadInSeconds = getLeadInSeconds(program.settings);
-    const samples = renderMetronomeLoop({ ...program.settings, sampleRate, leadInSeconds });
-    const firstBeat = -leadInSeconds / secondsPerBeat;
-    return describeSamples(samples, { isLooping: true, firstBeat, cycleBeatCount: beatsPerBar });
-  }
-
-  const cycleBeatCount = getPassBeatCount(program.arrangement);
-  const passCount = program.isLooping
-    ? Math.ceil(MIN_LOOP_SECONDS / (cycleBeatCount * secondsPerBeat))
-    : 1;
-  const isLooping = program.isLooping && !hasCountIn;
-  const clip = await renderStrumPattern(program.arrangement, { hasCountIn, passCount, isLooping });
-  const firstBeat = hasCountIn ? -beatsPerBar : 0;
-  return describeSamples(clip.samples, { isLooping, firstBeat, cycleBeatCount });
+  const { samples, ...layout } =
+    program.kind === 'metronome'
+      ? renderMetronome(program)
+      : await renderPlayAlong(program, hasCountIn);
+  const { secondsPerBeat } = getProgramTempo(program);
+  const durationSeconds = samples.length / PLAYBACK_SAMPLE_RATE;
+  return {
+    track: { program, secondsPerBeat, durationSeconds, ...layout },
+    wavBytes: encodeWav(samples, PLAYBACK_SAMPLE_RATE),
+  };
 }
 
 /** Returns the beat within the cycle, or a negative one during the count-in. */

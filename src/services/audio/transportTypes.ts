@@ -1,9 +1,18 @@
 import type { MetronomeSettings } from '@/lib/audio/metronomeLoop';
 import type { MusicalPosition, StrumArrangement } from '@/lib/audio/strumTimeline';
 
-export type TransportProgram =
-  | { kind: 'metronome'; settings: MetronomeSettings }
-  | { kind: 'playAlong'; arrangement: StrumArrangement; isLooping: boolean };
+export interface MetronomeProgram {
+  kind: 'metronome';
+  settings: MetronomeSettings;
+}
+
+export interface PlayAlongProgram {
+  kind: 'playAlong';
+  arrangement: StrumArrangement;
+  isLooping: boolean;
+}
+
+export type TransportProgram = MetronomeProgram | PlayAlongProgram;
 
 /**
  * - `loading`: it will sound as soon as its audio is ready.

@@ -33,14 +33,14 @@ function createSession(progressionId = 'rooftop-laundry-day', root) {
 /** Lets timers and renders finish while the players stand still. */
 const flushLoads = () => jest.advanceTimersByTimeAsync(1000);
 
-function playFor(durationMs) {
+function advancePlayback(durationMs) {
   sound.advancePlayback(durationMs / 1000);
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
-async function playUntilLooping() {
+async function advanceUntilLooping() {
   await flushLoads();
-  while (!sound.getSoundingPlayer().isLooping) await playFor(STEP_MS);
+  while (!sound.getSoundingPlayer().isLooping) await advancePlayback(STEP_MS);
 }
 
 /** Compares the display, for one pass, with the core's schedule at the player's position. */
@@ -50,7 +50,7 @@ async function expectDisplayToFollowPlayer({ chords, totalDuration }, bpm) {
   expect(passCount).toBeCloseTo(Math.round(passCount), 3);
 
   for (let stepIndex = 0; stepIndex * STEP_MS < (60_000 * totalDuration) / bpm; stepIndex++) {
-    await playFor(STEP_MS);
+    await advancePlayback(STEP_MS);
     const offset = ((player.getPositionSeconds() * bpm) / 60 + 0.001) % totalDuration;
     const expectedIndex = chords.findLastIndex((chord) => chord.offset <= offset);
     expect(audio.transport.getPosition().chordIndex).toBe(expectedIndex);
@@ -63,8 +63,8 @@ test.each(listProgressions())(
     const session = createSession(id);
     session.changeSettings({ userBpm: 187 });
     session.play();
-    await playUntilLooping();
-    await playFor(600_000);
+    await advanceUntilLooping();
+    await advancePlayback(600_000);
     await expectDisplayToFollowPlayer(session.resolved, 187);
 
     session.changeSettings({ userBpm: 220 });
@@ -119,7 +119,7 @@ test('a switch returns to the progression’s own key', () => {
 test('a switch while paused stays silent, and the next play counts in', async () => {
   const session = createSession();
   session.play();
-  await playUntilLooping();
+  await advanceUntilLooping();
   session.pause();
   session.selectProgression('night-bus-confetti');
   await flushLoads();

@@ -8,7 +8,7 @@ import {
   measurePeak,
 } from '../../../../test/support/audioAnalysis';
 import { getMeter, getSecondsPerBeat } from '../meter';
-import { renderStrumPattern } from '../strumPattern';
+import { renderStrumLoop, renderStrumPattern } from '../strumPattern';
 import { arrangeProgression, getPassBeatCount, getStrumPosition } from '../strumTimeline';
 
 const TWO_CHORDS = {
@@ -41,7 +41,7 @@ describe.each(listProgressions())('$title', (progression) => {
 
   test('sounds the displayed chord at every beat', async () => {
     const slowArrangement = { ...arrangement, bpm: 40, isClickMuted: true };
-    const clip = await renderStrumPattern(slowArrangement, { isLooping: true });
+    const clip = await renderStrumLoop(slowArrangement, 1);
     const secondsPerBeat = getSecondsPerBeat(40, getMeter(arrangement.timeSignature));
     const distinctChords = [...new Set(arrangement.chords.map((chord) => chord.midiNotes.join()))];
 
@@ -57,7 +57,7 @@ describe.each(listProgressions())('$title', (progression) => {
   });
 
   test('does not clip at the fastest tempo, with the click', async () => {
-    const { samples } = await renderStrumPattern({ ...arrangement, bpm: 220 }, { isLooping: true });
+    const { samples } = await renderStrumLoop({ ...arrangement, bpm: 220 }, 1);
     expect(measurePeak(samples)).toBeLessThan(0.97);
   });
 });
@@ -72,7 +72,7 @@ test('the count-in clicks once, also when the click is muted', async () => {
 
 test('with the guitar muted, each click is within one sample of its time', async () => {
   const arrangement = { ...TWO_CHORDS, bpm: 97, isGuitarMuted: true };
-  const clip = await renderStrumPattern(arrangement, { passCount: 10, isLooping: true });
+  const clip = await renderStrumLoop(arrangement, 10);
   const errors = [...findOnsets(clip.samples), clip.samples.length].map((onset, beat) =>
     Math.abs(onset - (beat * 60 * clip.sampleRate) / 97),
   );
@@ -93,7 +93,7 @@ test.each([
 test('in 6/8 the tempo counts dotted quarters, and each slot is a beat', async () => {
   const chords = [{ midiNotes: [69], beats: 6 }];
   const arrangement = { ...TWO_CHORDS, chords, timeSignature: '6/8', pattern: 'D-UD-U' };
-  const clip = await renderStrumPattern(arrangement, { isLooping: true });
+  const clip = await renderStrumLoop(arrangement, 1);
   expect(clip.samples.length / clip.sampleRate).toBe(2);
   expect(getStrumPosition(arrangement, 4.9)).toMatchObject({ beatIndex: 4, slotIndex: 4 });
 });
@@ -110,9 +110,18 @@ test('the bass rings on under an upstroke', async () => {
 });
 
 test('the end of a loop continues into its start as one pass continues into the next', async () => {
-  const { samples } = await renderStrumPattern(TWO_CHORDS, { passCount: 2, isLooping: true });
-  const secondPass = samples.subarray(samples.length / 2);
+  const { samples } = await renderStrumLoop(TWO_CHORDS, 1);
+  const twoPasses = await renderStrumPattern(TWO_CHORDS, { passCount: 2 });
+  const secondPass = twoPasses.samples.subarray(samples.length);
   expect([...samples.subarray(0, 1000)]).toEqual([...secondPass.subarray(0, 1000)]);
+});
+
+test('passes of a fractional sample count join without a silent sample', async () => {
+  const { samples } = await renderStrumLoop({ ...TWO_CHORDS, bpm: 97 }, 10);
+  const lastSamples = Array.from({ length: 10 }, (_, passIndex) =>
+    samples.at(Math.round(((passIndex + 1) * 8 * 60 * 24_000) / 97) - 1),
+  );
+  expect(lastSamples).not.toContain(0);
 });
 
 test.each([

@@ -7,10 +7,13 @@ import {
   listAudiblePlayers,
   listLivePlayers,
 } from '../../../../test/support/fakeExpoAudio';
-import { advanceTime, setUpAudioHarness } from '../../../../test/support/fakeExpoAudioHarness';
+import {
+  advanceTime,
+  ONE_SECOND_CLIP,
+  setUpAudioHarness,
+} from '../../../../test/support/fakeExpoAudioHarness';
 
 const harness = setUpAudioHarness();
-const ONE_SECOND_CLIP = { samples: new Int16Array(8000), sampleRate: 8000, onsetSeconds: [0] };
 const METRONOME = { kind: 'metronome', settings: { bpm: 120, timeSignature: '4/4' } } as const;
 
 function startListening() {

@@ -8,11 +8,14 @@ import {
   listLivePlayers,
   pauseAllPlayers,
 } from '../../../../test/support/fakeExpoAudio';
-import { advanceTime, setUpAudioHarness } from '../../../../test/support/fakeExpoAudioHarness';
+import {
+  advanceTime,
+  ONE_SECOND_CLIP,
+  setUpAudioHarness,
+} from '../../../../test/support/fakeExpoAudioHarness';
 
 const harness = setUpAudioHarness();
 const C_MAJOR = [48, 52, 55, 60, 64];
-const ONE_SECOND_CLIP = { samples: new Int16Array(8000), sampleRate: 8000, onsetSeconds: [0] };
 
 describe('clips', () => {
   test('the player receives the notes of the chord, in playback mode', async () => {
@@ -28,6 +31,23 @@ describe('clips', () => {
     expect(await playback.completion).toBe('finished');
     expect(listLivePlayers()).toEqual([]);
     expect(device.files.size).toBe(0);
+  });
+
+  test('a clip finishes although its finish event arrives after the start timeout', async () => {
+    device.statusDelayMs = 100;
+    const playback = harness.audio.playClip({
+      ...ONE_SECOND_CLIP,
+      samples: new Int16Array(11_600),
+    });
+    await advanceTime(2000);
+    expect(await playback.completion).toBe('finished');
+  });
+
+  test('a clip that is started during a call stops without a failure', async () => {
+    device.playResult = 'error';
+    const playback = harness.audio.playClip(ONE_SECOND_CLIP);
+    await advanceTime(100);
+    expect(await playback.completion).toBe('stopped');
   });
 
   test('the step index follows the sounding note', async () => {
@@ -103,7 +123,7 @@ describe('clips', () => {
     expect([...device.files.keys()]).toEqual(['file:///cache/cover.png']);
   });
 
-  test('an interruption stops the clip for good', async () => {
+  test('an interruption stops the clip permanently', async () => {
     const playback = harness.audio.playClip(ONE_SECOND_CLIP);
     await advanceTime(100);
     const resumePlayers = pauseAllPlayers();
