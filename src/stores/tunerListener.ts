@@ -7,6 +7,10 @@ import type { AppScope } from './scope';
 
 export type MicrophoneStatus = ListeningStatus | 'askingPermission' | 'permissionDenied' | 'failed';
 
+export function isMicrophoneUnavailable(status: MicrophoneStatus) {
+  return status === 'permissionDenied' || status === 'failed';
+}
+
 interface TunerListenerHandlers {
   onPitch: (pitch: FilteredPitch | null, durationSeconds: number) => void;
   onStatusChange: (status: MicrophoneStatus) => void;
@@ -24,7 +28,8 @@ export function startTunerListener(
   let session: ListeningSession | null = null;
   let analysis: { sampleRate: number; tracker: PitchTracker; filter: PitchFilter } | null = null;
   let isStopped = false;
-  let isForeground = true;
+  /** Since the latest session began. */
+  let hasEnteredForeground = false;
   let shouldReopen = false;
 
   function setStatus(status: MicrophoneStatus): void {
@@ -48,6 +53,7 @@ export function startTunerListener(
 
   async function runSession(): Promise<void> {
     shouldReopen = false;
+    hasEnteredForeground = false;
     const hasPermission = await audio.hasMicrophonePermission();
     if (isStopped) return;
     if (!hasPermission) setStatus('askingPermission');
@@ -57,15 +63,15 @@ export function startTunerListener(
     if (outcome === 'permissionDenied' || outcome === 'failed') setStatus(outcome);
     shouldReopen = outcome === 'backgrounded' || outcome === 'failed';
     // The app can return to the foreground before the microphone has closed.
-    if (outcome === 'backgrounded' && isForeground) openMicrophone();
+    if (outcome === 'backgrounded' && hasEnteredForeground) openMicrophone();
   }
 
   function openMicrophone(): void {
     if (!isStopped && !app.isDisposed) runSession().catch(() => setStatus('failed'));
   }
 
-  const unsubscribe = app.services.appLifecycle.subscribe((isNowForeground) => {
-    isForeground = isNowForeground;
+  const unsubscribe = app.services.appLifecycle.subscribe((isForeground) => {
+    hasEnteredForeground = isForeground;
     if (isForeground && shouldReopen) openMicrophone();
   });
   openMicrophone();

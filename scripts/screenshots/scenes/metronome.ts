@@ -16,10 +16,10 @@ export const scenes: Scene[] = [
       await press('6/8');
       await capture('metronome-time-signature');
       await press('7/4');
-      await page.keyboard.press('Escape');
+      await press('Close');
       await press('Subdivide: Off');
       await press('Sixteenths');
-      await page.keyboard.press('Escape');
+      await press('Close');
 
       const dial = page.getByLabel('Tempo', { exact: true });
       await dial.hover({ position: { x: 340, y: 20 } });

@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
       await press('Key: G');
       await press('E♭');
       await capture('play-along-key');
-      await page.keyboard.press('Escape');
+      await press('Close');
       await press('Mute the guitar');
       await press('Loop');
       await page.getByLabel('Open in Scales').scrollIntoViewIfNeeded();
@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
       await press('Umbrella Left at the Bar');
       await press('Key: D');
       await press('E');
-      await page.keyboard.press('Escape');
+      await press('Close');
       await capture('play-along-long-names', { isMainScreen: true });
       await press(/^Show F♯m7♭5 fullscreen/);
       await capture('play-along-fullscreen', { isLandscape: true });

@@ -11,5 +11,5 @@ export const progressions = {
     latin_reggae: 'Latin & Reggae',
     country: 'Country',
   },
-  details: '{{difficulty}} · {{bpm}} BPM',
+  details: '{{difficulty}} · {{bpm}}\u00a0BPM',
 } as const;

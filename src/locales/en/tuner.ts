@@ -48,14 +48,14 @@ export const tuner = {
   editor: {
     editTitle: 'Edit tuning',
     name: 'Name',
-    namePlaceholder: 'Open E, Double drop D…',
+    namePlaceholder: 'Such as Open E',
     nameErrors: {
       empty: 'Give this tuning a name.',
       tooLong: 'Keep the name to {{maxLength}} characters.',
       duplicate: 'You already have a tuning with this name.',
     },
     strings: 'Strings',
-    stringsHint: 'Thickest string first. The tuner hears down to D2.',
+    stringsHint: 'Thickest string first. The tuner hears notes as low as D2.',
     raise: 'Raise {{string}}',
     lower: 'Lower {{string}}',
     highTension: 'That’s well above standard. Fit a lighter string, or it may snap.',

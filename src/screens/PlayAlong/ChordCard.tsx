@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { useTransportState } from '@/hooks/useTransport';
 import { isPlayAlongRunning } from '@/stores/playAlongStore';
 import { sizes, spacing } from '@/themes/tokens';
+import { useTheme } from '@/themes/useTheme';
 
 import { BeatCounter } from './BeatCounter';
 import { ChordNames } from './ChordNames';
@@ -50,10 +51,12 @@ function StrumCursor() {
 
 /** Each part follows the position by itself, so that a beat does not redraw the neck. */
 export function ChordCard() {
+  const { colors } = useTheme();
   return (
     <Card style={styles.card}>
       <BeatCounter />
       <CurrentChord />
+      <View style={[styles.separator, { backgroundColor: colors.border }]} />
       <StrumCursor />
     </Card>
   );
@@ -61,5 +64,6 @@ export function ChordCard() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.tiny, paddingTop: spacing.medium, paddingBottom: spacing.small },
+  separator: { height: 1, marginHorizontal: -spacing.card },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
 });

@@ -25,13 +25,7 @@ export function Summary() {
     <View style={styles.summary}>
       <Cover progressionId={id} size={coverSize} radius={coverSize / 5} />
       <View style={styles.texts}>
-        <Text
-          variant={isShort ? 'title' : 'section'}
-          role="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.75}
-        >
+        <Text variant={isShort ? 'title' : 'section'} role="heading" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <Text variant={isShort ? 'caption' : 'callout'} maxFontSizeMultiplier={1.4}>

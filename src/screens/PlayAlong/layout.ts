@@ -20,15 +20,15 @@ const REGULAR_SIZES = {
   playButtonSize: 60,
   thumbnailSize: 56,
   minNeckHeight: 156,
-  reservedHeight: 538,
+  reservedHeight: 543,
 };
 const SHORT_SIZES = {
   coverSize: 44,
   strumHeight: 46,
   playButtonSize: 52,
   thumbnailSize: 44,
-  minNeckHeight: 126,
-  reservedHeight: 460,
+  minNeckHeight: 122,
+  reservedHeight: 465,
 };
 
 export function usePlayAlongLayout() {

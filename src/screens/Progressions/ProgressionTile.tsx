@@ -11,6 +11,8 @@ import { useTheme } from '@/themes/useTheme';
 
 /** The no-break space keeps a wrapped line from starting with the dot. */
 const CHORD_SEPARATOR = '\u00a0· ';
+/** The longest word of a title still fits half the width of a phone. */
+const MAX_FONT_SCALE = 1.5;
 
 interface ProgressionTileProps {
   progression: Progression;
@@ -54,20 +56,25 @@ export function ProgressionTile({ progression, coverSize, isWide }: ProgressionT
     >
       <Cover progressionId={id} size={coverSize} radius={radii.card} />
       <View style={[styles.texts, isWide && styles.wideTexts]}>
-        <Text variant={isWide ? 'title' : 'label'} maxFontSizeMultiplier={1.5}>
+        <Text variant={isWide ? 'title' : 'label'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={isWide ? 2 : 1}>
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {chordNames.join(CHORD_SEPARATOR)}
         </Text>
         <View style={styles.details}>
           <DifficultyBars difficulty={difficulty} />
-          <Text variant="caption" color="secondaryText" style={styles.detailsText}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.detailsText}
+          >
             {t('progressions.details', { difficulty: difficultyText, bpm: bpmDefault })}
           </Text>
         </View>
         {isWide && (
-          <Text variant="caption" style={styles.focus}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.focus}>
             {teachingFocus}
           </Text>
         )}

@@ -4,12 +4,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { SafetyNotice } from '@/components/SafetyNotice';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { usePageSize } from '@/hooks/usePageSize';
 import { useSessionStore } from '@/stores/sessionStore';
 import { spacing } from '@/themes/tokens';
 

@@ -22,7 +22,7 @@ const VIEW_WIDTH = 360;
 const VIEW_HEIGHT = 150;
 const RADIUS = 240;
 const PIVOT = { x: VIEW_WIDTH / 2, y: RADIUS + 16 };
-const NEEDLE = { width: 6, length: 88, tipRadius: RADIUS + 8 };
+const NEEDLE = { width: 6, length: 76, tipRadius: RADIUS + 8 };
 
 /** Height divided by width. */
 export const GAUGE_ASPECT_RATIO = VIEW_HEIGHT / VIEW_WIDTH;
@@ -82,7 +82,7 @@ export function Gauge({ width }: GaugeProps) {
           <SvgText
             key={label}
             x={sideIndex === 0 ? 4 : VIEW_WIDTH - 4}
-            y={140}
+            y={VIEW_HEIGHT - 3}
             textAnchor={sideIndex === 0 ? 'start' : 'end'}
             fontFamily={fontFamilies.regular}
             fontSize={13 / Math.min(1, scale)}

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { TunerReading } from '@/lib/tuner/reading';
 import { isTuningComplete } from '@/lib/tuner/tunerState';
+import { isMicrophoneUnavailable } from '@/stores/tunerListener';
 import { useTunerStore } from '@/stores/tunerStore';
 import { accentColors, fontFamilies, radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -30,6 +31,9 @@ const IDLE_ICONS = {
   suspended: Volume2,
   recovering: MicOff,
 };
+
+/** Keeps the last line from wrapping, which would move the pegs with each reading. */
+const MAX_DETAIL_SCALE = 1.3;
 
 interface ReadoutProps {
   /** The font size of the note's letter, and the height of its row. */
@@ -96,7 +100,7 @@ function NoteReadout({ reading, noteSize }: ReadoutProps & { reading: TunerReadi
           {instruction}
         </Text>
       </View>
-      <Text color="secondaryText" isCentered isTabular>
+      <Text color="secondaryText" isCentered isTabular maxFontSizeMultiplier={MAX_DETAIL_SCALE}>
         {offset}
       </Text>
     </View>
@@ -109,8 +113,7 @@ function IdleReadout({ noteSize }: ReadoutProps) {
   const { formatString } = useNoteLabels();
   const targetIndex = useTunerStore((state) => state.tuner.targetIndex);
   const idleState = useTunerStore(({ microphoneStatus, tuner }) => {
-    if (microphoneStatus === 'permissionDenied' || microphoneStatus === 'failed')
-      return 'recovering';
+    if (isMicrophoneUnavailable(microphoneStatus)) return 'recovering';
     if (microphoneStatus !== 'listening') return microphoneStatus;
     if (isTuningComplete(tuner)) return 'finished';
     return tuner.isLocked ? 'locked' : 'listening';
@@ -137,7 +140,7 @@ function IdleReadout({ noteSize }: ReadoutProps) {
       <Text variant="headline" isCentered>
         {title}
       </Text>
-      <Text color="secondaryText" isCentered>
+      <Text color="secondaryText" isCentered maxFontSizeMultiplier={MAX_DETAIL_SCALE}>
         {t(`tuner.idle.${idleState}.message`)}
       </Text>
     </View>

@@ -24,7 +24,7 @@ export function StringStepper({ stringIndex, midi, onChange }: StringStepperProp
   const { formatNote, formatOrdinal, formatString } = useNoteLabels();
   const string = formatString(stringIndex);
 
-  function stepBy(semitones: number): void {
+  function stepNote(semitones: number): void {
     playHaptic('selection');
     onChange(midi + semitones);
   }
@@ -37,7 +37,7 @@ export function StringStepper({ stringIndex, midi, onChange }: StringStepperProp
           icon={ChevronUp}
           label={t('tuner.editor.raise', { string })}
           isDisabled={midi >= MAX_STRING_MIDI}
-          onPress={() => stepBy(1)}
+          onPress={() => stepNote(1)}
         />
         <Text
           variant="title"
@@ -52,7 +52,7 @@ export function StringStepper({ stringIndex, midi, onChange }: StringStepperProp
           icon={ChevronDown}
           label={t('tuner.editor.lower', { string })}
           isDisabled={midi <= MIN_STRING_MIDI}
-          onPress={() => stepBy(-1)}
+          onPress={() => stepNote(-1)}
         />
       </View>
       <Text

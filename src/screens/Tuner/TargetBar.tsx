@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lock from 'lucide-react-native/icons/lock';
-import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export function TargetBar() {
       <Button
         variant={isReferencePlaying ? 'primary' : 'secondary'}
         isCompact
-        icon={isReferencePlaying ? Square : Volume2}
+        icon={isReferencePlaying ? CircleStop : Volume2}
         label={t(isReferencePlaying ? 'tuner.stopReference' : 'tuner.playReference', { note })}
         onPress={toggleReference}
         style={styles.button}

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { isMicrophoneUnavailable } from '@/stores/tunerListener';
 import { useTunerStore } from '@/stores/tunerStore';
 import { spacing } from '@/themes/tokens';
 
@@ -20,7 +21,7 @@ export function TunerScreen() {
   const microphoneStatus = useTunerStore((state) => state.microphoneStatus);
   const startListening = useTunerStore((state) => state.startListening);
   const stopTuner = useTunerStore((state) => state.stopTuner);
-  const isUnavailable = microphoneStatus === 'permissionDenied' || microphoneStatus === 'failed';
+  const isUnavailable = isMicrophoneUnavailable(microphoneStatus);
   useKeepAwake(useIsFocused() && !isUnavailable);
 
   useFocusEffect(

@@ -5,8 +5,10 @@ import { getCover } from '@/components/Cover/covers';
 import { StrumDiagram } from '@/components/StrumDiagram';
 
 import { containsNote, measurePeak } from '../../../../test/support/audioAnalysis';
+import { pickOption } from '../../../../test/support/diagrams';
 import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
+import { askQuestion } from '../../../../test/support/tutor';
 import { BeatCounter } from '../BeatCounter';
 import { Player } from '../Player';
 
@@ -97,7 +99,7 @@ test('a failed file write shows an error, which a retry clears', async () => {
   expect(screen.queryByText(/Couldn’t play that/)).toBeNull();
 });
 
-test('closing the screen stops the sound and lets the display sleep', async () => {
+test('closing the screen stops the sound and releases keep-awake', async () => {
   const { sound, display } = await playToSecondBar();
   expect(display.keepAwakeTags.size).toBe(1);
   await pressControl('Close');
@@ -107,14 +109,25 @@ test('closing the screen stops the sound and lets the display sleep', async () =
 
 test('a change of key changes the chords, the sound and the solo scale', async () => {
   const { sound } = await openPlayAlong();
-  await pressControl('Key: G');
-  await pressControl('E');
-  await pressControl('Close');
+  await pickOption('Key', 'E');
   await pressControl('Play');
   const player = await waitFor(sound.getSoundingPlayer);
 
   expect(screen.getByLabelText('Bar 3: C♯m')).toBeOnTheScreen();
   expect(screen.getByText('E major pentatonic')).toBeOnTheScreen();
+  expect(containsNote(player, 56, COUNT_IN_SECONDS, 0.6)).toBe(true);
+});
+
+test('a transposed tutor card opens it in the key of the card', async () => {
+  const { audio } = await renderApp({ account: { plan: 'active', credits: 10 } });
+  await askQuestion('Give me a pop progression in E');
+  await pressControl('Open in Play-along');
+  await pressControl('Play');
+  const player = await waitFor(audio.controls.getSoundingPlayer);
+
+  expect(screen.getByRole('heading', { name: 'Rooftop Laundry Day' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Key: E')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bar 3: C♯m')).toBeOnTheScreen();
   expect(containsNote(player, 56, COUNT_IN_SECONDS, 0.6)).toBe(true);
 });
 

@@ -7,6 +7,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { createPreferencesStore } from '@/stores/preferencesStore';
 
 import { containsNote } from '../../../../test/support/audioAnalysis';
+import { openTool } from '../../../../test/support/diagrams';
 import { enterText, pressControl, selectSegment } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { openTuner, pluckString, waitForMicrophone } from '../../../../test/support/tuner';
@@ -36,19 +37,26 @@ function getNeedleDegrees() {
 }
 
 describe('tuning', () => {
-  it('says which way to turn, and returns to the prompt in silence', async () => {
+  it('shows the offset of a flat string in text and on the needle', async () => {
     const app = await renderTuner();
     await app.pluckNote(44.82);
     expect(screen.getByText('Tune up')).toBeOnTheScreen();
     expect(screen.getByText('−18 cents · 108.9 Hz')).toBeOnTheScreen();
     expect(screen.getByLabelText('5th string, A2')).toBeSelected();
     await waitFor(() => expect(getNeedleDegrees()).toBeCloseTo(-16.2, 0));
+  });
 
+  it('names another note and the target, with the needle at its limit', async () => {
+    const app = await renderTuner();
     await app.pluckNote(51.1);
     expect(screen.getByLabelText('D♯3')).toBeOnTheScreen();
     expect(screen.getByText('Tune down to D3')).toBeOnTheScreen();
     await waitFor(() => expect(getNeedleDegrees()).toBeCloseTo(45, 0));
+  });
 
+  it('returns to the prompt in silence', async () => {
+    const app = await renderTuner();
+    await app.pluckNote(45, 0.3);
     await app.playSilence();
     expect(screen.getByText('Play a string')).toBeOnTheScreen();
   });
@@ -132,14 +140,32 @@ describe('tuning', () => {
 });
 
 describe('the microphone', () => {
-  it('is released in the background and on leaving the screen', async () => {
+  it('is released in the background, and reopened in the foreground', async () => {
     const app = await renderTuner();
-    expect(app.display.keepAwakeTags.size).toBe(1);
     await app.setForeground(false);
     await waitForMicrophone(app.audio, false);
     await app.setForeground(true);
     await waitForMicrophone(app.audio);
+    expect(screen.getByText('Play a string')).toBeOnTheScreen();
+  });
 
+  it('is taken from a running metronome, which continues afterwards', async () => {
+    const { audio } = await renderApp({ isOnline: false });
+    await openTool(/^Metronome/);
+    await pressControl('Start metronome');
+    await pressControl('Back');
+    await openTuner();
+    await waitForMicrophone(audio);
+    expect(screen.getByText('Paused while listening')).toBeOnTheScreen();
+    expect(audio.controls.listSoundingPlayers()).toEqual([]);
+
+    await pressControl('Back');
+    await waitFor(() => expect(audio.controls.listSoundingPlayers()).toHaveLength(1));
+  });
+
+  it('stays closed after leaving the screen, with keep-awake released', async () => {
+    const app = await renderTuner();
+    expect(app.display.keepAwakeTags.size).toBe(1);
     await pressControl('Back');
     await waitForMicrophone(app.audio, false);
     await app.setForeground(false);
@@ -229,7 +255,7 @@ describe('a custom tuning', () => {
     expect(screen.getByLabelText('6th string, E2')).toBeOnTheScreen();
   });
 
-  it('needs a new name, and keeps its draft when the sheet is dismissed', async () => {
+  it('needs a name that is not empty or taken', async () => {
     await renderTuner();
     await pressControl('Tuning: Standard');
     await pressControl('New tuning');
@@ -238,13 +264,19 @@ describe('a custom tuning', () => {
     await enterText('Name', 'drop d');
     await pressControl('Save');
     expect(screen.getByText('You already have a tuning with this name.')).toBeOnTheScreen();
-
-    await pressControl('Close');
-    await pressControl('Tuning: Standard');
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('drop d');
   });
 
-  it('survives a damaged neighbour in storage', async () => {
+  it('keeps its draft when the sheet is dismissed', async () => {
+    await renderTuner();
+    await pressControl('Tuning: Standard');
+    await pressControl('New tuning');
+    await enterText('Name', 'Lute');
+    await pressControl('Close');
+    await pressControl('Tuning: Standard');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lute');
+  });
+
+  it('is kept when another stored tuning is damaged', async () => {
     const intactTuning = { id: 'a', name: 'Open E', notes: ['E2', 'B2', 'E3', 'G#3', 'B3', 'E4'] };
     const data = { selectedId: 'a', customTunings: [{ id: 'b', notes: ['H9'] }, intactTuning] };
     await AsyncStorage.setItem('fretside:tunings', JSON.stringify({ version: 1, data }));

@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { findOnsets } from '../../../../test/support/audioAnalysis';
+import { openTool, pickOption } from '../../../../test/support/diagrams';
 import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 
@@ -15,8 +16,7 @@ async function openMetronome(storedData) {
     );
   }
   const app = await renderApp({ isOnline: false });
-  await pressControl('Tools');
-  await pressControl(/^Metronome/);
+  await openTool(/^Metronome/);
   await screen.findByLabelText('Start metronome');
   return { ...app, sound: app.audio.controls };
 }
@@ -25,12 +25,6 @@ function getClicksPerMinute(sound) {
   const { samples, sampleRate } = sound.getSoundingPlayer();
   const [firstOnset, secondOnset] = findOnsets(samples.subarray(0, 3 * sampleRate));
   return Math.round((60 * sampleRate) / (secondOnset - firstOnset));
-}
-
-async function choose(pickerLabel, optionLabel) {
-  await pressControl(pickerLabel);
-  await pressControl(optionLabel);
-  await pressControl('Close');
 }
 
 function dragDial(translationX) {
@@ -49,7 +43,7 @@ afterEach(() => jest.restoreAllMocks());
 test('an offline visitor hears the tempo and sees the beat that the player has reached', async () => {
   const { sound, network, display } = await openMetronome();
   await pressControl('Start metronome');
-  expect(getClicksPerMinute(sound)).toBe(90);
+  await waitFor(() => expect(getClicksPerMinute(sound)).toBe(90));
 
   sound.advancePlayback(1.5);
   await waitFor(() => expect(screen.getByTestId('sounding-beat')).toHaveTextContent('3'));
@@ -61,11 +55,11 @@ test('a running metronome follows the stepper and the subdivision', async () => 
   const { sound } = await openMetronome();
   await pressControl('Start metronome');
   await pressControl('Faster');
-  await choose('Subdivide: Off', 'Triplets');
+  await pickOption('Subdivide', 'Triplets');
   await waitFor(() => expect(getClicksPerMinute(sound)).toBe(3 * 91));
 });
 
-test('holding the stepper goes in fives, and stops at the limit', async () => {
+test('holding the stepper steps by 5 BPM, and stops at the limit', async () => {
   await openMetronome({ bpm: 43, timeSignature: '4/4', subdivision: 1 });
   fireEvent(screen.getByLabelText('Slower'), 'longPress');
   expect(screen.getByLabelText('40 BPM')).toBeOnTheScreen();
@@ -107,14 +101,14 @@ test('tap tempo takes the time of each touch, not of its release', async () => {
 
 test('choosing 6/8 turns off a subdivision that it does not have', async () => {
   await openMetronome({ bpm: 60, timeSignature: '4/4', subdivision: 3 });
-  await choose('Time: 4/4', '6/8');
+  await pickOption('Time', '6/8');
   expect(screen.getByLabelText('Subdivide: Off')).toBeOnTheScreen();
 });
 
-test('the settings survive a restart', async () => {
+test('the settings persist across a restart', async () => {
   await openMetronome();
   await pressControl('Slower');
-  await choose('Time: 4/4', '7/4');
+  await pickOption('Time', '7/4');
 
   await openMetronome();
   expect(screen.getByLabelText('89 BPM')).toBeOnTheScreen();
@@ -143,9 +137,10 @@ test('it keeps running on other screens, where it can be stopped', async () => {
 test('after a call, the button offers to start again', async () => {
   const { sound } = await openMetronome();
   await pressControl('Start metronome');
+  await waitFor(sound.getSoundingPlayer);
   await act(async () => sound.interruptPlayback());
   await pressControl('Start metronome');
-  expect(sound.listSoundingPlayers()).toHaveLength(1);
+  await waitFor(() => expect(sound.listSoundingPlayers()).toHaveLength(1));
 });
 
 test('a failed file write shows an error and leaves it stopped', async () => {
