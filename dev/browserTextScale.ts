@@ -4,6 +4,7 @@ const RENDER_DELAY_MS = 300;
 
 interface Fiber {
   return: Fiber | null;
+  alternate: Fiber | null;
   type: unknown;
   memoizedProps: TextProps | null;
 }
@@ -15,7 +16,9 @@ function getMaxScale(element: Element): number {
   let fiber = (hostFiber as Fiber | undefined)?.return;
   for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-    if (allowFontScaling === false) return 1;
+    // Either of a component's two fibers may hold its current props.
+    const alternateProps = fiber.alternate?.memoizedProps;
+    if (allowFontScaling === false || alternateProps?.allowFontScaling === false) return 1;
     if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
   }
   return Infinity;

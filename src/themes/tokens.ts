@@ -72,6 +72,9 @@ export const fontFamilies = {
   bold: 'Inter_700Bold',
 };
 
+/** For a UIKit control, which does not know the aliases in `fontFamilies`. */
+export const fontPostScriptNames = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold' };
+
 export const textStyles = {
   pageTitle: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.8 },
   headline: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },

@@ -25,7 +25,6 @@ export const chat = {
     strum: 'Teach me a strum pattern',
     key: 'Which chords go with G?',
     topics: { chord: 'Chords', scale: 'Scales', strum: 'Rhythm', key: 'Theory' },
-    costs: 'A typed question uses {{text}} credit, a spoken one {{voice}}.',
   },
   composer: {
     label: 'Your question',

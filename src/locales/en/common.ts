@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Fretside',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -16,6 +15,7 @@ export const common = {
   tooLong_other: '{{count}} characters too long',
   credits_one: '{{count}} credit',
   credits_other: '{{count}} credits',
+  turnCosts: 'A typed question uses {{text}} credit, a spoken one {{voice}}.',
   retryInMinutes_one: 'Try again in a minute.',
   retryInMinutes_other: 'Try again in {{count}} minutes.',
   retryInHours_one: 'Try again in an hour.',

@@ -9,8 +9,8 @@ export const paywall = {
   periods: { month: 'a month' },
   planLabel: '{{name}}, {{credits}}, {{price}} {{period}}',
   currentPlan: '{{name}} · your plan',
-  costs:
-    'A typed question uses {{text}} credit, a spoken one {{voice}}. Unused monthly credits expire at renewal.',
+  creditExpiry: 'Unused monthly credits expire at renewal.',
+  planPrice: '{{price}} {{period}}',
   waitingCredits_one: 'Your {{count}} credit is waiting. You can use it once you have a plan.',
   waitingCredits_other:
     'Your {{count}} credits are waiting. You can use them once you have a plan.',

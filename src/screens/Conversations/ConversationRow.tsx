@@ -108,7 +108,7 @@ export function ConversationRow({
       >
         <View style={styles.heading}>
           {isCurrent && <View style={styles.currentMarker} />}
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
             {row.title}
           </Text>
           <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>

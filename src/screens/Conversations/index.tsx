@@ -14,7 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSyncedList } from '@/hooks/useSyncedList';
@@ -74,15 +74,16 @@ export function ConversationsScreen({ navigation }: RootScreenProps<'Conversatio
     );
   }
 
-  function renderFailure(text: string, retry: () => Promise<void>) {
-    const action = { label: t('common.tryAgain'), onPress: () => void retry() };
-    return <Notice tone="warning" text={text} action={action} style={styles.notice} />;
-  }
-
   function renderFooter() {
     if (!hasNextPage || !isOnline) return null;
     if (nextPageError === null) return <LoadingState />;
-    return renderFailure(t('conversations.nextPageFailed'), loadNextPage);
+    return (
+      <RetryNotice
+        text={t('conversations.nextPageFailed')}
+        onRetry={loadNextPage}
+        style={styles.notice}
+      />
+    );
   }
 
   function renderEmptyState() {
@@ -113,10 +114,13 @@ export function ConversationsScreen({ navigation }: RootScreenProps<'Conversatio
   return (
     <Screen title={t('conversations.title')} layout="fill" actions={newButton}>
       <OfflineBanner hint={t('conversations.offlineHint')} />
-      {rows.length > 0 &&
-        loadError !== null &&
-        isOnline &&
-        renderFailure(t('conversations.refreshFailed'), refresh)}
+      {rows.length > 0 && loadError !== null && isOnline && (
+        <RetryNotice
+          text={t('conversations.refreshFailed')}
+          onRetry={refresh}
+          style={styles.notice}
+        />
+      )}
       {rows.length === 0 ? (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
           {renderEmptyState()}

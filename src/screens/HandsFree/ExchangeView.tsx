@@ -1,14 +1,16 @@
 import type { ResolvedDiagram } from '@fretside/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramActions } from '@/components/DiagramActions';
 import { DiagramView } from '@/components/DiagramView';
 import { Text } from '@/components/ui/Text';
+import { usePageSize } from '@/hooks/usePageSize';
 import type { Exchange } from '@/lib/handsFree/types';
 import { getDiagramCaption, getDiagramTitle } from '@/locales/diagramText';
+import { useFullscreenDiagramStore } from '@/stores/fullscreenDiagramStore';
 import { fontFamilies, sizes, spacing } from '@/themes/tokens';
 
 import { useIsCompact } from './useIsCompact';
@@ -38,6 +40,10 @@ function LargeCard({ card, caption, hasTextBelow }: LargeCardProps) {
   const window = usePageSize();
   const insets = useSafeAreaInsets();
   const density = useIsCompact() ? 'compact' : 'regular';
+  const closeFullscreen = useFullscreenDiagramStore((state) => state.closeFullscreen);
+
+  // An answer without a card must not stay hidden behind the previous one in fullscreen.
+  useEffect(() => closeFullscreen, [closeFullscreen]);
   const width = Math.min(window.width - 2 * spacing.gutter, MAX_DIAGRAM_WIDTH);
   const reservedHeight = RESERVED_HEIGHTS[density] + (hasTextBelow ? ANSWER_TEXT_HEIGHT : 0);
   const availableHeight = window.height - insets.top - insets.bottom - reservedHeight;

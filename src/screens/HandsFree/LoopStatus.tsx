@@ -5,17 +5,18 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Waveform } from '@/components/Waveform';
 import { useChangePreferences } from '@/hooks/useChangePreferences';
+import { usePageSize } from '@/hooks/usePageSize';
 import type { Notice } from '@/lib/handsFree/types';
 import { usePreference } from '@/stores/preferencesStore';
 import { accentColors, sizes, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
 import { useIsCompact } from './useIsCompact';
+import { usePublishedStatus } from './usePublishedStatus';
 
 const MAX_WAVEFORM_WIDTH = 280;
 const CONTROLS_WIDTH = 2 * (spacing.gutter + sizes.touchTarget + spacing.medium);
@@ -48,6 +49,8 @@ export function LoopStatus({ status, notice, onPause, onSkip }: LoopStatusProps)
   const { mode, color } = WAVEFORMS[status];
   const isSounding = mode === 'output';
   const hasNotice = notice !== null && status !== 'hearing';
+  const title = t(`handsFree.statuses.${status}.title`);
+  usePublishedStatus({ title, isListening: mode === 'input' });
 
   function getHint(): string {
     if (hasNotice) return t(`handsFree.notices.${notice}`);
@@ -78,7 +81,7 @@ export function LoopStatus({ status, notice, onPause, onSkip }: LoopStatusProps)
         />
       </View>
       <Text variant={isCompact ? 'headline' : 'pageTitle'} isCentered>
-        {t(`handsFree.statuses.${status}.title`)}
+        {title}
       </Text>
       <Text
         variant={isCompact ? 'callout' : 'body'}

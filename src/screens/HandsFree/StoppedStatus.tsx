@@ -23,6 +23,7 @@ import { radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
 import { useIsCompact } from './useIsCompact';
+import { usePublishedStatus } from './usePublishedStatus';
 
 const ICONS: Partial<Record<EndReason | PauseReason, LucideIcon>> = {
   offline: WifiOff,
@@ -57,6 +58,7 @@ export function StoppedStatus({ phase, onResume }: StoppedStatusProps) {
     errorText: 'error' in phase ? getErrorText(phase.error) : '',
   });
   useAnnouncement(`${title}. ${message}`);
+  usePublishedStatus({ title, isListening: false });
 
   function getAction() {
     switch (phase.reason) {

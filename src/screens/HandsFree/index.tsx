@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CreditBalancePill } from '@/components/CreditBalancePill';
-import { EdgeFades } from '@/components/EdgeFades';
+import { EdgeFades } from '@/components/ui/EdgeFades';
 import { MicrophonePermissionPrompt } from '@/components/MicrophonePermissionPrompt';
 import { Screen } from '@/components/ui/Screen';
 import { useKeepAwake } from '@/hooks/useKeepAwake';

@@ -14,6 +14,8 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSection } from '@/components/ui/ListSection';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/RetryNotice';
+import { EdgeFades } from '@/components/ui/EdgeFades';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSyncedList } from '@/hooks/useSyncedList';
@@ -66,7 +68,6 @@ export function MemoryScreen() {
   const { items, loadError, refresh } = useSyncedList(memory.list);
   const [openSheet, setOpenSheet] = useState<'add' | 'clear' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const retry = () => void refresh();
 
   const addButton = items && (
     <Button
@@ -80,20 +81,22 @@ export function MemoryScreen() {
   return (
     <Screen title={t('memory.title')} layout="fill" footer={addButton}>
       <OfflineBanner hint={t('memory.offlineHint')} />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {items === null && loadError === null && <LoadingState />}
-        {items === null && loadError !== null && (
-          <ErrorState title={t('memory.loadFailed')} error={loadError} onRetry={retry} />
-        )}
-        {items !== null && loadError !== null && isOnline && (
-          <Notice
-            tone="warning"
-            text={t('memory.refreshFailed')}
-            action={{ label: t('common.tryAgain'), onPress: retry }}
-          />
-        )}
-        {items !== null && <FactList items={items} onClear={() => setOpenSheet('clear')} />}
-      </ScrollView>
+      <EdgeFades>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {items === null && loadError === null && <LoadingState />}
+          {items === null && loadError !== null && (
+            <ErrorState
+              title={t('memory.loadFailed')}
+              error={loadError}
+              onRetry={() => void refresh()}
+            />
+          )}
+          {items !== null && loadError !== null && isOnline && (
+            <RetryNotice text={t('memory.refreshFailed')} onRetry={refresh} />
+          )}
+          {items !== null && <FactList items={items} onClear={() => setOpenSheet('clear')} />}
+        </ScrollView>
+      </EdgeFades>
       <TextEntrySheet
         title={t('memory.add')}
         label={t('memory.factLabel')}

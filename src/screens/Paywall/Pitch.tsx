@@ -20,8 +20,10 @@ const BENEFITS = [
 const ARTWORK_SPEC = { type: 'scale', params: { root: 'A', scale: 'minor_pentatonic' } } as const;
 const ARTWORK_FRET_RANGE = { firstFret: 3, lastFret: 12 };
 const ARTWORK_HEIGHT = 132;
-/** Below this window height the artwork would push the prices out of view. */
+/** Below this window height, divided by the font scale, the artwork would push the prices out of view. */
 const MIN_ARTWORK_WINDOW_HEIGHT = 760;
+
+const MAX_BENEFIT_FONT_SCALE = 1.5;
 
 function Artwork({ width }: { width: number }) {
   const markers = useMemo(
@@ -43,8 +45,8 @@ function Artwork({ width }: { width: number }) {
 }
 
 export function Pitch() {
-  const { width, height } = useWindowDimensions();
-  const isTall = height >= MIN_ARTWORK_WINDOW_HEIGHT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_ARTWORK_WINDOW_HEIGHT;
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -56,7 +58,11 @@ export function Pitch() {
       {BENEFITS.map(({ name, Icon }) => (
         <View key={name} style={styles.benefit}>
           <Icon size={20} color={colors.text} />
-          <Text variant={isTall ? 'body' : 'caption'} style={styles.benefitText}>
+          <Text
+            variant={isTall ? 'body' : 'caption'}
+            maxFontSizeMultiplier={MAX_BENEFIT_FONT_SCALE}
+            style={styles.benefitText}
+          >
             {t(`paywall.benefits.${name}`)}
           </Text>
         </View>

@@ -33,6 +33,13 @@ export function PaywallScreen() {
   const plans = useAsyncValue(useCallback(() => billing.getPlans(), [billing]));
   const [chosenPlanId, setChosenPlanId] = useState<string | null>(null);
   const selectedPlanId = chosenPlanId ?? plans.value?.find(({ id }) => id !== currentPlanId)?.id;
+  const selectedPlan = plans.value?.find(({ id }) => id === selectedPlanId);
+  const selectedPrice =
+    selectedPlan &&
+    t('paywall.planPrice', {
+      price: selectedPlan.localizedPrice,
+      period: t(`paywall.periods.${selectedPlan.period}`),
+    });
   const purchase = usePlanPurchase(currentPlanId);
   const restoration = useRestorePurchases();
 
@@ -53,12 +60,15 @@ export function PaywallScreen() {
       footer={
         <>
           <PurchaseNotice status={purchase.status} error={purchase.error} />
-          <Button
-            label={t(currentPlanId ? 'paywall.switchPlan' : 'paywall.subscribe')}
-            isDisabled={!selectedPlanId || selectedPlanId === currentPlanId}
-            isLoading={purchase.isRunning}
-            onPress={() => selectedPlanId && purchase.runAction(selectedPlanId)}
-          />
+          {plans.error === null && (
+            <Button
+              label={t(currentPlanId ? 'paywall.switchPlan' : 'paywall.subscribe')}
+              detail={selectedPrice}
+              isDisabled={!selectedPlanId || selectedPlanId === currentPlanId}
+              isLoading={purchase.isRunning}
+              onPress={() => selectedPlanId && purchase.runAction(selectedPlanId)}
+            />
+          )}
           <LegalLinks />
         </>
       }
@@ -87,7 +97,7 @@ export function PaywallScreen() {
             />
           ))}
           <Text variant="caption" color="secondaryText">
-            {t('paywall.costs', TURN_COSTS)}
+            {t('common.turnCosts', TURN_COSTS)} {t('paywall.creditExpiry')}
           </Text>
         </View>
       )}

@@ -34,7 +34,8 @@ export function usePlanPurchase(currentPlanId: string | null) {
       nextStatus === 'purchased' && profile?.entitlement.planId !== planId;
     if (!isScheduledDowngrade) return;
     showToast(t('paywall.switchScheduled'));
-    navigation.goBack();
+    // After the user has closed the paywall, this would close another screen.
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return { ...action, status };

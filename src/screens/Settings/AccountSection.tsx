@@ -10,12 +10,11 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
+import { useManagePlan } from '@/hooks/useManagePlan';
 import { getErrorText } from '@/locales/i18n';
 import { useAccountStore } from '@/stores/accountStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useToastStore } from '@/stores/toastStore';
-
-import { useManagePlan } from './useManagePlan';
 
 export function AccountSection() {
   const { t } = useTranslation();

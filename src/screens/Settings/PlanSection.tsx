@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/RetryNotice';
+import { useManagePlan } from '@/hooks/useManagePlan';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { getErrorText } from '@/locales/i18n';
 import { useAccountStore } from '@/stores/accountStore';
 
 import { PlanSummary } from './PlanSummary';
-import { useManagePlan } from './useManagePlan';
 
 export function PlanSection() {
   const { t } = useTranslation();
@@ -24,10 +24,8 @@ export function PlanSection() {
   const management = useManagePlan();
 
   if (!profile && loadError === null) return <LoadingState />;
-  if (!profile) {
-    const retryAction = { label: t('common.tryAgain'), onPress: () => void refreshAccount() };
-    return <Notice tone="danger" text={t('settings.accountUnavailable')} action={retryAction} />;
-  }
+  if (!profile)
+    return <RetryNotice text={t('settings.accountUnavailable')} onRetry={refreshAccount} />;
 
   return (
     <ListSection title={t('settings.plan.title')}>

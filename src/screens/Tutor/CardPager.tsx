@@ -3,10 +3,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramCard } from '@/components/DiagramCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { usePageSize } from '@/hooks/usePageSize';
 import { sizes, spacing } from '@/themes/tokens';
 
 const CARD_GAP = 10;

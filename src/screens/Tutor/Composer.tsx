@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePageSize } from '@/hooks/usePageSize';
 import { useIsOnline } from '@/stores/connectivityStore';
 import { selectIsSending, useChatStore } from '@/stores/tutor/chatStore';
 import { useIsRecording } from '@/stores/tutor/recordingStore';
@@ -17,12 +17,14 @@ import { COMPOSER_BUTTON_SIZE, SendButton } from './SendButton';
 import { useTurnActions } from './useTurnActions';
 import { MicrophoneButton } from './voice/MicrophoneButton';
 import { RecordingBar } from './voice/RecordingBar';
+import { StopSpeakingButton } from './voice/StopSpeakingButton';
 
 const COUNTER_START_LENGTH = MAX_MESSAGE_LENGTH * 0.9;
 /** Of the window's height. It leaves room for the keyboard and the header on the smallest phone. */
 const MAX_INPUT_HEIGHT_RATIO = 0.17;
 const INPUT_LINE_HEIGHT = 22;
 const MAX_FONT_SCALE = 1.6;
+const MAX_COUNTER_FONT_SCALE = 1.3;
 
 function LengthCounter({ length }: { length: number }) {
   const { t } = useTranslation();
@@ -32,10 +34,20 @@ function LengthCounter({ length }: { length: number }) {
 
   return (
     <View style={styles.counter}>
-      <Text variant="caption" color="dangerText" style={styles.counterError}>
+      <Text
+        variant="caption"
+        color="dangerText"
+        maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+        style={styles.counterError}
+      >
         {isTooLong && t('common.tooLong', { count: excessLength })}
       </Text>
-      <Text variant="caption" color={isTooLong ? 'dangerText' : 'secondaryText'} isTabular>
+      <Text
+        variant="caption"
+        color={isTooLong ? 'dangerText' : 'secondaryText'}
+        isTabular
+        maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+      >
         {t('common.characterCount', { length, limit: MAX_MESSAGE_LENGTH })}
       </Text>
     </View>
@@ -107,6 +119,7 @@ export function Composer() {
             ]}
           />
         )}
+        {!isRecording && <StopSpeakingButton />}
         {isRecording || text === '' ? (
           <MicrophoneButton />
         ) : (

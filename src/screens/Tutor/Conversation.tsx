@@ -8,6 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/stores/connectivityStore';
 import { useAccountScope } from '@/stores/scopeContext';
@@ -36,22 +37,21 @@ export function Conversation({ conversationId, emptyContent }: ConversationProps
   );
   const rows = useMemo(() => listMessageRows(items ?? [], pendingTurns), [items, pendingTurns]);
 
-  function renderFailure(text: string, retry: () => Promise<void>) {
-    const action = { label: t('common.tryAgain'), onPress: () => void retry() };
-    return <Notice tone="warning" text={text} action={action} style={styles.notice} />;
-  }
-
   function renderEarlierPageStatus() {
     if (!hasNextPage) return null;
     if (!isOnline) return <Notice text={t('chat.earlierOffline')} style={styles.notice} />;
     if (nextPageError === null) return <LoadingState />;
-    return renderFailure(t('chat.earlierFailed'), loadNextPage);
+    return (
+      <RetryNotice text={t('chat.earlierFailed')} onRetry={loadNextPage} style={styles.notice} />
+    );
   }
 
   if (rows.length > 0) {
     return (
       <>
-        {loadError !== null && isOnline && renderFailure(t('chat.latestFailed'), refresh)}
+        {loadError !== null && isOnline && (
+          <RetryNotice text={t('chat.latestFailed')} onRetry={refresh} style={styles.notice} />
+        )}
         <MessageList
           conversationId={conversationId}
           rows={rows}

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { useIsOnline } from '@/stores/connectivityStore';
 import { usePreference } from '@/stores/preferencesStore';
 import { useAccountScope } from '@/stores/scopeContext';
@@ -25,19 +24,14 @@ export function FollowUpChips({ conversationId }: { conversationId: string }) {
     const diagram = spec && tryResolveDiagram(spec, { preferFlats });
     return diagram ? listFollowUps(diagram) : [];
   }, [spec, preferFlats]);
-  if (followUps.length === 0) return null;
 
-  return (
-    <ChipRow>
-      {followUps.map(({ label, question }) => (
-        <Chip
-          key={label}
-          variant="outline"
-          label={label}
-          isDisabled={!isOnline || isSending}
-          onPress={() => sendText(question)}
-        />
-      ))}
-    </ChipRow>
-  );
+  return followUps.map(({ label, question }) => (
+    <Chip
+      key={label}
+      variant="outline"
+      label={label}
+      isDisabled={!isOnline || isSending}
+      onPress={() => sendText(question)}
+    />
+  ));
 }

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
 import { Answer } from './Answer';
-import { EdgeFades } from '@/components/EdgeFades';
+import { EdgeFades } from '@/components/ui/EdgeFades';
 import type { MessageRow } from './messageRows';
 import { PendingQuestion } from './PendingQuestion';
 import { QuestionBubble } from './QuestionBubble';

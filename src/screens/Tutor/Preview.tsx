@@ -2,12 +2,12 @@ import type { DiagramSpec } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { usePageSize } from '@/hooks/usePageSize';
 import { DiagramCard } from '@/components/DiagramCard';
 import { Text } from '@/components/ui/Text';
+import { usePageSize } from '@/hooks/usePageSize';
 import { spacing } from '@/themes/tokens';
 
-import { EdgeFades } from '@/components/EdgeFades';
+import { EdgeFades } from '@/components/ui/EdgeFades';
 import { QuestionBubble } from './QuestionBubble';
 
 const EXAMPLE_SPEC: DiagramSpec = { type: 'chord_voicing', params: { voicingId: 'F_x-x-3-2-1-1' } };

@@ -43,9 +43,9 @@ function RememberedFact({ item }: { item: MemoryItem }) {
 
 /** Shows those of an answer's memory items that the tutor still has. */
 export function RememberedFacts({ itemIds }: { itemIds: string[] }) {
-  const { list, refreshOnce } = useAccountScope().getInstance(createMemoryList);
+  const { list, startSyncing } = useAccountScope().getInstance(createMemoryList);
   const items = useStore(list, (state) => state.items);
-  useEffect(refreshOnce, [refreshOnce]);
+  useEffect(startSyncing, [startSyncing]);
 
   return items
     ?.filter(({ id }) => itemIds.includes(id))

@@ -13,7 +13,7 @@ import { useIsOnline } from '@/stores/connectivityStore';
 import { accentColors, radii, spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
-import { EdgeFades } from '@/components/EdgeFades';
+import { EdgeFades } from '@/components/ui/EdgeFades';
 import { useTurnActions } from './useTurnActions';
 
 const STARTERS = [
@@ -64,7 +64,7 @@ export function Starters() {
           </Touchable>
         ))}
         <Text variant="caption" color="secondaryText" isCentered style={styles.costs}>
-          {t('chat.starters.costs', TURN_COSTS)}
+          {t('common.turnCosts', TURN_COSTS)}
         </Text>
       </ScrollView>
     </EdgeFades>

@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useIsOnline } from '@/stores/connectivityStore';
-import { useAppScope } from '@/stores/scopeContext';
-import { useToastStore } from '@/stores/toastStore';
+import { useManagePlan } from '@/hooks/useManagePlan';
+import { getErrorText } from '@/locales/i18n';
 import { useChatStore } from '@/stores/tutor/chatStore';
 import { spacing } from '@/themes/tokens';
 
@@ -23,13 +23,11 @@ import { VoiceRow } from './voice/VoiceRow';
 
 function GraceNotice() {
   const { t } = useTranslation();
-  const { billing } = useAppScope().services;
-  const showToast = useToastStore((state) => state.showToast);
-  const openStore = () => void billing.manage().catch(() => showToast(t('common.linkFailed')));
+  const { runAction: openStore, error } = useManagePlan();
   return (
     <Notice
       tone="warning"
-      text={t('chat.graceNotice')}
+      text={error === null ? t('chat.graceNotice') : getErrorText(error)}
       action={{ label: t('chat.managePlan'), onPress: openStore }}
       style={styles.notice}
     />

@@ -10,40 +10,25 @@ import { createStore } from 'zustand';
 
 import { i18n } from '@/locales/i18n';
 
-import { readAccountCopy, writeAccountCopy } from '../accountCopy';
 import { createAccountStore } from '../accountStore';
 import { createConnectivityStore, subscribeToResume } from '../connectivityStore';
 import type { AccountScope } from '../scope';
 import { createAccountStoreHook } from '../scopeContext';
 import { createToastStore } from '../toastStore';
 import { createTopUpStore } from '../topUpStore';
+import { restoreChat, type StoredChatState } from './chatPersistence';
 import { createConversationList } from './conversationList';
 import { createMemoryList } from './memoryList';
 import { createMessageLists } from './messageLists';
-import {
-  CHAT_FORMAT,
-  type PendingTurn,
-  restoreTurn,
-  serializeTurns,
-  type TurnInput,
-} from './pendingTurn';
+import type { PendingTurn, TurnInput } from './pendingTurn';
 import { requestAnswer } from './requestAnswer';
 import { createTutorSpeechStore } from './tutorSpeechStore';
 
 export type TurnResult = ChatResponse | { outcome: 'failed'; error: unknown };
 
-interface ChatState {
-  isRestoring: boolean;
-  /** The conversation on screen. Null for a new one, which gets its id with its first turn. */
-  conversationId: string | null;
-  /** True while the conversation on screen is the one that the last launch left open. */
-  isRestoredConversation: boolean;
-  /** The sending and failed turns of all conversations, oldest first. */
-  pendingTurns: PendingTurn[];
+interface ChatState extends StoredChatState {
   /** The answers of this launch that could not save a fact. */
   memoryFullMessageIds: string[];
-  /** The composer's text. */
-  draft: string;
   setDraft: (draft: string) => void;
   /** Adds a line, unless the draft already has that text. */
   appendToDraft: (text: string) => void;
@@ -206,7 +191,7 @@ export function createChatStore(account: AccountScope) {
     if (!findTurn(turn.messageId)) return;
 
     const errorCode = getErrorCode(turn.error);
-    const { conversationId, draft, withdrawTurn } = store.getState();
+    const { conversationId, draft, pendingTurns, withdrawTurn } = store.getState();
     const isTyped = 'text' in turn.input;
     const isOnScreen = turn.conversationId === conversationId;
     if (errorCode === 'insufficient_credits') openTopUp(isTyped ? 'text' : 'voice');
@@ -214,7 +199,10 @@ export function createChatStore(account: AccountScope) {
       errorCode === 'insufficient_credits' && isTyped && isOnScreen && !isRetry && draft === '';
 
     if (errorCode === 'conversation_not_found') {
-      withdrawTurn(turn);
+      // Its other unanswered questions go with the conversation, so their text returns too.
+      pendingTurns
+        .filter((other) => other.conversationId === turn.conversationId)
+        .forEach(withdrawTurn);
       removeConversation(turn.conversationId);
       account.app
         .getInstance(createToastStore)
@@ -234,26 +222,9 @@ export function createChatStore(account: AccountScope) {
     }
   }
 
-  async function restoreState(): Promise<void> {
-    const stored = await readAccountCopy(account, CHAT_FORMAT);
-    store.subscribe(({ conversationId, pendingTurns }, previous) => {
-      if (conversationId === previous.conversationId && pendingTurns === previous.pendingTurns)
-        return;
-      const data = { conversationId, pendingTurns: serializeTurns(pendingTurns) };
-      void writeAccountCopy(account, CHAT_FORMAT, data);
-    });
-    store.setState(({ conversationId, pendingTurns }) => ({
-      isRestoring: false,
-      conversationId: conversationId ?? stored?.conversationId ?? null,
-      isRestoredConversation: conversationId === null,
-      pendingTurns: [...(stored?.pendingTurns.map(restoreTurn) ?? []), ...pendingTurns],
-    }));
-    refreshMessages();
-  }
-
   messageLists.addListener(removeAnsweredTurns);
   account.onDispose(subscribeToResume(account.app, refreshMessages));
-  void restoreState();
+  void restoreChat(account, store).then(refreshMessages);
   // Loaded ahead, so that the list is on the device before the first time offline.
   void conversations.list.getState().refresh();
 

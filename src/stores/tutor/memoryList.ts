@@ -2,6 +2,7 @@ import { type MemoryItem, memoryItemSchema } from '@fretside/core';
 import * as z from 'zod';
 
 import { readAccountCopy, writeAccountCopy } from '../accountCopy';
+import { subscribeToResume } from '../connectivityStore';
 import type { AccountScope } from '../scope';
 import { createSyncedList, removeItem } from './syncedList';
 
@@ -16,7 +17,7 @@ export function createMemoryList(account: AccountScope) {
     readPage: () => backend.listMemoryItems(account.userId),
   });
   const { updateItems, refresh } = list.getState();
-  let isRefreshRequested = false;
+  let isSyncing = false;
 
   function putItem(item: MemoryItem): void {
     updateItems((items) => [item, ...removeItem(items, item.id)]);
@@ -26,9 +27,11 @@ export function createMemoryList(account: AccountScope) {
     list,
     putItem,
     /** For the answers that show a saved fact, which would otherwise each read the list. */
-    refreshOnce: () => {
-      if (!isRefreshRequested) void refresh();
-      isRefreshRequested = true;
+    startSyncing: () => {
+      if (isSyncing) return;
+      isSyncing = true;
+      void refresh();
+      account.onDispose(subscribeToResume(account.app, () => void refresh()));
     },
     addFact: async (text: string) => {
       putItem(await backend.callFunction('addMemoryItem', { text }));

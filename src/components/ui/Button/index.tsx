@@ -16,6 +16,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** Follows the label in a regular weight: a price, for example. */
+  detail?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
@@ -27,6 +29,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'primary',
   icon: Icon,
@@ -40,6 +43,7 @@ export function Button({
   return (
     <Touchable
       label={label}
+      aria-valuetext={detail}
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={isLoading ? undefined : () => onPress()}
@@ -62,6 +66,7 @@ export function Button({
         style={styles.label}
       >
         {label}
+        {detail !== undefined && <Text color={text}>{` · ${detail}`}</Text>}
       </Text>
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, sizes, spacing } from '@/themes/tokens';
+import { useFontScale } from '@/themes/useFontScale';
 import { useTheme } from '@/themes/useTheme';
 
 import { Button } from '../Button';
@@ -16,6 +17,10 @@ const TONES = {
   warning: { icon: TriangleAlert, color: 'warningText' },
   danger: { icon: CircleAlert, color: 'dangerText' },
 } as const;
+
+/** Above this text size an action leaves the text too narrow a column, so it goes below. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.6;
 
 interface NoticeProps {
   text: string;
@@ -30,15 +35,30 @@ export function Notice({ text, tone = 'info', icon, action, style }: NoticeProps
   const { colors } = useTheme();
   const { icon: defaultIcon, color } = TONES[tone];
   const Icon = icon ?? defaultIcon;
+  const isStacked = useFontScale() > MAX_INLINE_FONT_SCALE;
   useAnnouncement(tone === 'info' ? undefined : text);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors.fill }, style]}>
       <Icon size={18} color={colors[color]} />
-      <Text variant="callout" color={color} style={styles.text}>
-        {text}
-      </Text>
-      {action && <Button variant="plain" isCompact {...action} style={styles.action} />}
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
+        <Text
+          variant="callout"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.text, !isStacked && styles.inlineText]}
+        >
+          {text}
+        </Text>
+        {action && (
+          <Button
+            variant="plain"
+            isCompact
+            {...action}
+            style={isStacked ? styles.stackedAction : styles.inlineAction}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -53,6 +73,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderCurve: 'continuous',
   },
-  text: { flex: 1, paddingVertical: spacing.medium },
-  action: { maxWidth: '45%', paddingHorizontal: spacing.tiny },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { paddingVertical: spacing.medium },
+  inlineText: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -spacing.medium, paddingHorizontal: 0 },
+  inlineAction: { maxWidth: '45%', paddingHorizontal: spacing.tiny },
 });

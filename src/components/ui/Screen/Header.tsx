@@ -21,12 +21,10 @@ export interface HeaderProps {
   title?: string;
   /** `tab` has a large title. The others have that exit button and a centred title. */
   header?: 'tab' | keyof typeof EXIT_BUTTONS;
-  /** Replaces going back. */
-  onExit?: () => void;
   actions?: ReactNode;
 }
 
-export function Header({ title, header = 'back', onExit, actions }: HeaderProps) {
+export function Header({ title, header = 'back', actions }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -45,12 +43,7 @@ export function Header({ title, header = 'back', onExit, actions }: HeaderProps)
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        <IconButton
-          variant="glass"
-          icon={icon}
-          label={t(labelKey)}
-          onPress={onExit ?? navigation.goBack}
-        />
+        <IconButton variant="glass" icon={icon} label={t(labelKey)} onPress={navigation.goBack} />
       </View>
       {title !== undefined && (
         <Text

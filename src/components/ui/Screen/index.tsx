@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
+import { EdgeFades } from '../EdgeFades';
 import { Header, type HeaderProps } from './Header';
 
 /** What every screen shows below its header: the running metronome's stop control. */
@@ -67,6 +68,9 @@ export function Screen({
   };
   const footerStyle = [styles.footer, { paddingBottom: bottomInset + spacing.small }];
 
+  const scrollView = <ScrollView {...scrollProps}>{children}</ScrollView>;
+  const scrollArea = footer && !background ? <EdgeFades>{scrollView}</EdgeFades> : scrollView;
+
   const body = isForm ? (
     <>
       <KeyboardAwareScrollView
@@ -85,11 +89,7 @@ export function Screen({
     </>
   ) : (
     <>
-      {layout === 'fill' ? (
-        <View style={[styles.fill, contentStyle]}>{children}</View>
-      ) : (
-        <ScrollView {...scrollProps}>{children}</ScrollView>
-      )}
+      {layout === 'fill' ? <View style={[styles.fill, contentStyle]}>{children}</View> : scrollArea}
       {footer && <View style={footerStyle}>{footer}</View>}
     </>
   );

@@ -12,12 +12,13 @@ import { useTheme } from '@/themes/useTheme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useExclusiveSheet } from './useExclusiveSheet';
 
 interface SheetProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
-  /** Runs after the closing animation. iOS cannot present another sheet before then. */
+  /** Runs after the closing animation. */
   onClosed?: () => void;
   /** Dims the screen only slightly, so that it shows the effect of a choice. */
   isPreviewing?: boolean;
@@ -29,17 +30,23 @@ export function Sheet({ title, isOpen, onClose, onClosed, isPreviewing, children
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { isVisible, setIsPresented } = useExclusiveSheet(isOpen);
 
   return (
     <Modal
-      isVisible={isOpen}
+      isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onClosed}
+      onModalWillShow={() => setIsPresented(true)}
+      onModalHide={() => {
+        setIsPresented(false);
+        onClosed?.();
+      }}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={motion.sheetMs}
       animationOutTiming={motion.sheetMs}
-      backdropColor={colors.backdrop}
+      // The default backdrop is a screen reader stop without a label.
+      customBackdrop={<View style={[styles.container, { backgroundColor: colors.backdrop }]} />}
       backdropOpacity={isPreviewing ? 0.15 : 0.5}
       useNativeDriver
       useNativeDriverForBackdrop
@@ -58,7 +65,7 @@ export function Sheet({ title, isOpen, onClose, onClosed, isPreviewing, children
           style={[styles.sheet, { backgroundColor: colors.card }]}
         >
           <View style={styles.header}>
-            <Text variant="title" role="heading" style={styles.title}>
+            <Text variant="title" role="heading" maxFontSizeMultiplier={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />

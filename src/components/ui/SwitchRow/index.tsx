@@ -21,7 +21,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Switch passes `aria-label` on unconverted, and the native views ignore it.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.strongBorder, true: accentColors.tone }}

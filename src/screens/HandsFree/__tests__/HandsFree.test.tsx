@@ -12,14 +12,12 @@ import { synthesizeRoomNoise } from '../../../../test/support/syntheticSpeech';
 import {
   askQuestion,
   countChatRequests,
-  interceptNextRequest,
   listStoredMessages,
-  rejectRequest,
+  loseNextReply,
   waitForBalance,
 } from '../../../../test/support/tutor';
 import {
   expectMicrophoneClosed,
-  isChatUrl,
   pushAudio,
   refuseNextTurn,
   sayAloud,
@@ -161,7 +159,7 @@ test('a failed turn says so, and the next question is answered', async () => {
 
 test('a lost reply is fetched again without a second charge', async () => {
   const app = await openHandsFree();
-  interceptNextRequest(app, isChatUrl, (sendRequest) => sendRequest().then(rejectRequest));
+  loseNextReply(app);
 
   await completeTurn(app, QUESTION);
 
@@ -219,6 +217,34 @@ test('a denied permission is explained, and listening starts once it is granted'
   await app.setForeground(true);
 
   expect(await screen.findByText('Listening')).toBeOnTheScreen();
+});
+
+describe('fullscreen', () => {
+  async function openFullscreen() {
+    const app = await openHandsFree();
+    await completeTurn(app, QUESTION);
+    await pressControl('Show C fullscreen');
+    return app;
+  }
+
+  test('shows the state of the loop', async () => {
+    const app = await openFullscreen();
+    const fullscreen = within(screen.getByTestId('fullscreen-diagram'));
+    await fullscreen.findByText('Listening');
+
+    await sayAloud(app, 'Stop listening');
+
+    expect(await fullscreen.findByText('Paused')).toBeOnTheScreen();
+  });
+
+  test('closes for an answer without a card', async () => {
+    const app = await openFullscreen();
+
+    await sayAloud(app, 'My wrist hurts when I play barre chords');
+
+    await waitFor(() => expect(screen.queryByTestId('fullscreen-diagram')).not.toBeOnTheScreen());
+    expect(app.display.orientation).toBe('portrait');
+  });
 });
 
 test('opening stops the metronome', async () => {

@@ -29,6 +29,12 @@ test('subscribing opens the tutor with the chosen plan’s credits', async () =>
   expect(await screen.findByLabelText(/^900 credits/)).toBeOnTheScreen();
 });
 
+test('Subscribe shows the chosen plan’s price', async () => {
+  await openPaywall();
+  await pressControl(/^Plus,/);
+  expect(screen.getByLabelText('Subscribe')).toHaveTextContent('Subscribe · $14.99 a month');
+});
+
 test('a cancelled purchase stays on the paywall and grants nothing', async () => {
   const app = await openPaywall();
   app.billing.controls.outcome = 'cancelled';

@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/hooks/usePageSize';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Waveform } from '@/components/Waveform';
@@ -38,7 +39,7 @@ function RecordingTimer() {
 export function RecordingBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth } = usePageSize();
   const isCapturing = useRecordingStore(({ status }) => status === 'recording');
   const cancelRecording = useRecordingStore((state) => state.cancelRecording);
   // A phone that locks itself would discard the recording.
