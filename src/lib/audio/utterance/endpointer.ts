@@ -8,9 +8,9 @@ export type StepRange = { startStep: number; endStep: number };
 const convertToStepCount = (seconds: number) => Math.round(seconds / STEP_SECONDS);
 
 const ACTIVE_PROBABILITY = 0.5;
-const CONFIDENT_PROBABILITY = 0.98;
+const CONFIDENT_PROBABILITY = 0.997;
 /** Confident steps that confirm a candidate. They need not be consecutive. */
-const MIN_CONFIDENT_STEP_COUNT = convertToStepCount(0.2);
+const MIN_CONFIDENT_STEP_COUNT = convertToStepCount(0.12);
 const CANDIDATE_TIMEOUT_STEP_COUNT = convertToStepCount(0.48);
 const UTTERANCE_TIMEOUT_STEP_COUNT = convertToStepCount(0.88);
 /** Pre-roll and post-roll, which retain weak consonants. */
