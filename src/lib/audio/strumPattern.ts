@@ -128,6 +128,8 @@ export async function renderStrumPattern(
 export async function renderStrumLoop(arrangement: StrumArrangement, passCount: number) {
   const grid = createGrid(arrangement, {});
   const pass = await renderGrid(arrangement, grid, true);
+  if (passCount === 1) return { samples: pass, sampleRate: PLAYBACK_SAMPLE_RATE };
+
   const getPassStartIndex = (passIndex: number) => grid.getSampleIndex(passIndex * grid.endBeat);
   const samples = new Int16Array(getPassStartIndex(passCount));
   for (let passIndex = 0; passIndex < passCount; passIndex++) {

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 export interface TempoRange {
   minBpm: number;
   maxBpm: number;
@@ -11,7 +13,7 @@ const TAP_INTERVAL_COUNT = 4;
 
 /** Rounds `bpm` to a whole number inside `range`. */
 export function clampBpm(bpm: number, range: TempoRange): number {
-  return Math.min(range.maxBpm, Math.max(range.minBpm, Math.round(bpm)));
+  return clamp(Math.round(bpm), range.minBpm, range.maxBpm);
 }
 
 export function assertBpm(bpm: number, { minBpm, maxBpm }: TempoRange): void {

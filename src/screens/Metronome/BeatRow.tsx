@@ -13,7 +13,7 @@ interface BeatRowProps {
 
 export function BeatRow({ timeSignature, subdivision }: BeatRowProps) {
   const { t } = useTranslation();
-  const sounding = useMetronomeBeat();
+  const soundingClick = useMetronomeBeat();
   const meter = getMeter(timeSignature);
 
   return (
@@ -30,7 +30,9 @@ export function BeatRow({ timeSignature, subdivision }: BeatRowProps) {
             beatNumber={beatIndex + 1}
             accent={getAccent(beatIndex, meter)}
             subdivisionCount={subdivision}
-            subdivisionIndex={beatIndex === sounding.beatIndex ? sounding.subdivisionIndex : null}
+            subdivisionIndex={
+              beatIndex === soundingClick.beatIndex ? soundingClick.subdivisionIndex : null
+            }
           />
         ))}
       </View>

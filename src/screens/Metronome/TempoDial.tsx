@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, LinearGradient, Line, Path, Stop, Text as SvgText } from 'react-native-svg';
 
 import { clampBpm, METRONOME_TEMPO_RANGE } from '@/lib/audio/tempo';
+import { clamp } from '@/lib/clamp';
 import { playHaptic } from '@/services/haptics';
 import { fontFamilies } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
@@ -54,7 +55,7 @@ export function TempoDial({ bpm, width, onChange }: TempoDialProps) {
     })
     .onUpdate(({ translationX }) => {
       const exactBpm = dragStartBpm.current - translationX / POINTS_PER_BPM;
-      setDraggedBpm(Math.min(maxBpm, Math.max(minBpm, exactBpm)));
+      setDraggedBpm(clamp(exactBpm, minBpm, maxBpm));
       selectBpm(exactBpm);
     })
     .onFinalize(() => setDraggedBpm(null));

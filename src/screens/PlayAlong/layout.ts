@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePageSize } from '@/hooks/usePageSize';
+import { clamp } from '@/lib/clamp';
 import { listChartBars, listChartRows } from '@/lib/playAlong/chart';
 import { sizes, spacing } from '@/themes/tokens';
 
@@ -58,5 +59,5 @@ export function useNeckHeight(): number {
   const { top, bottom } = useSafeAreaInsets();
   const chartHeight = useChartRows().length * CHART_ROW_HEIGHT;
   const freeHeight = windowHeight - top - bottom - reservedHeight - chartHeight;
-  return Math.min(Math.max(freeHeight, minNeckHeight), MAX_NECK_HEIGHT);
+  return clamp(freeHeight, minNeckHeight, MAX_NECK_HEIGHT);
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
 
+import { clamp } from '@/lib/clamp';
 import { IN_TUNE_CENTS } from '@/lib/tuner/reading';
 import { useAppScope } from '@/stores/scopeContext';
 import { createTunerStore, useTunerStore } from '@/stores/tunerStore';
@@ -109,9 +110,7 @@ function Needle({ scale }: { scale: number }) {
       store.subscribe(({ tuner }, { tuner: previousTuner }) => {
         const targetCents = tuner.reading?.targetCents ?? 0;
         if (targetCents === (previousTuner.reading?.targetCents ?? 0)) return;
-        cents.set(
-          withSpring(Math.max(-MAX_CENTS, Math.min(MAX_CENTS, targetCents)), NEEDLE_SPRING),
-        );
+        cents.set(withSpring(clamp(targetCents, -MAX_CENTS, MAX_CENTS), NEEDLE_SPRING));
       }),
     [cents, store],
   );

@@ -19,10 +19,10 @@ export function startClipPlayback(
   pendingClip: Clip | Promise<Clip>,
   { session, soundOutput, enqueueLoad, onEnd }: ClipDependencies,
 ): ClipPlayback {
-  let sounding: { player: SoundPlayer; clip: Clip; readClock: () => number } | null = null;
+  let loadedClip: { player: SoundPlayer; clip: Clip; readClock: () => number } | null = null;
   const { promise, isSettled, settle } = createCompletion<PlaybackOutcome>((outcome) => {
-    sounding?.player.release();
-    sounding = null;
+    loadedClip?.player.release();
+    loadedClip = null;
     onEnd(outcome);
   });
 
@@ -33,7 +33,7 @@ export function startClipPlayback(
       onEvent: (event) => settle(event === 'interrupted' ? 'stopped' : event),
     });
     if (isSettled()) return player.release();
-    sounding = { player, clip, readClock: createPlayerClock(player) };
+    loadedClip = { player, clip, readClock: createPlayerClock(player) };
     player.play();
   }
 
@@ -44,7 +44,8 @@ export function startClipPlayback(
   return {
     completion: promise,
     stop: () => settle('stopped'),
-    getPositionSeconds: () => sounding?.readClock() ?? 0,
-    getStepIndex: () => sounding && findStepIndex(sounding.clip.onsetSeconds, sounding.readClock()),
+    getPositionSeconds: () => loadedClip?.readClock() ?? 0,
+    getStepIndex: () =>
+      loadedClip && findStepIndex(loadedClip.clip.onsetSeconds, loadedClip.readClock()),
   };
 }

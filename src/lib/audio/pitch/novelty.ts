@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 import { type ComplexSpectrum, createSpectrumAnalyzer, FFT_LENGTH } from './spectrum';
 
 /** Novelty is constant across a peak's main lobe, so half the frequency resolution suffices. */
@@ -27,9 +29,9 @@ export function createNoveltyMeter(): NoveltyMeter {
     real: new Float64Array(binCount),
     imaginary: new Float64Array(binCount),
   });
-  const earliest = createSpectrum();
-  const before = createSpectrum();
-  const after = createSpectrum();
+  const earliestSpectrum = createSpectrum();
+  const preOnsetSpectrum = createSpectrum();
+  const postOnsetSpectrum = createSpectrum();
 
   function storeSpectrum(
     samples: Float32Array,
@@ -44,21 +46,22 @@ export function createNoveltyMeter(): NoveltyMeter {
 
   return {
     measureOnset(samples, onsetIndex, windowLength) {
-      storeSpectrum(samples, onsetIndex - 2 * windowLength, windowLength, earliest);
-      storeSpectrum(samples, onsetIndex - windowLength, windowLength, before);
-      storeSpectrum(samples, onsetIndex, windowLength, after);
+      storeSpectrum(samples, onsetIndex - 2 * windowLength, windowLength, earliestSpectrum);
+      storeSpectrum(samples, onsetIndex - windowLength, windowLength, preOnsetSpectrum);
+      storeSpectrum(samples, onsetIndex, windowLength, postOnsetSpectrum);
     },
     getNovelty(peakBin) {
       const bin = Math.round((peakBin * MAX_NOVELTY_WINDOW_LENGTH) / FFT_LENGTH);
-      const amplitudeBefore = getAmplitude(before, bin);
-      const predictedPhase = 2 * getPhase(before, bin) - getPhase(earliest, bin);
+      const amplitudeBefore = getAmplitude(preOnsetSpectrum, bin);
+      const predictedPhase = 2 * getPhase(preOnsetSpectrum, bin) - getPhase(earliestSpectrum, bin);
       const predictionError = Math.hypot(
-        after.real[bin]! - amplitudeBefore * Math.cos(predictedPhase),
-        after.imaginary[bin]! - amplitudeBefore * Math.sin(predictedPhase),
+        postOnsetSpectrum.real[bin]! - amplitudeBefore * Math.cos(predictedPhase),
+        postOnsetSpectrum.imaginary[bin]! - amplitudeBefore * Math.sin(predictedPhase),
       );
       const novelty =
-        (predictionError - PREDICTION_TOLERANCE * amplitudeBefore) / getAmplitude(after, bin);
-      return Number.isFinite(novelty) ? Math.min(1, Math.max(MIN_NOVELTY, novelty)) : 1;
+        (predictionError - PREDICTION_TOLERANCE * amplitudeBefore) /
+        getAmplitude(postOnsetSpectrum, bin);
+      return Number.isFinite(novelty) ? clamp(novelty, MIN_NOVELTY, 1) : 1;
     },
   };
 }

@@ -1,6 +1,8 @@
-/** Holds the partials of the lowest strings apart. It applies until there is a reading. */
+import { clamp } from '@/lib/clamp';
+
+/** Resolves the partials of the lowest strings. It applies until there is a reading. */
 const LOW_NOTE_WINDOW_SECONDS = 0.16;
-/** A higher note needs only this many periods to be told from the octave below it. */
+/** A higher note needs only this many periods to be distinguished from the octave below it. */
 const RESOLVING_PERIOD_COUNT = 28;
 const HIGH_NOTE_WINDOW_SECONDS = 0.1;
 /** A longer window would lag behind a turning peg. */
@@ -12,11 +14,8 @@ const MAX_WINDOW_SECONDS = 0.24;
  * note: early on that leaves out the attack, and later it averages more of the noise.
  */
 export function getWindowSeconds(secondsSinceOnset: number, previousHz: number | null): number {
-  const periodsSeconds = previousHz === null ? Infinity : RESOLVING_PERIOD_COUNT / previousHz;
-  const minSeconds = Math.min(
-    LOW_NOTE_WINDOW_SECONDS,
-    Math.max(HIGH_NOTE_WINDOW_SECONDS, periodsSeconds),
-  );
+  const resolvingSeconds = previousHz === null ? Infinity : RESOLVING_PERIOD_COUNT / previousHz;
+  const minSeconds = clamp(resolvingSeconds, HIGH_NOTE_WINDOW_SECONDS, LOW_NOTE_WINDOW_SECONDS);
   const preferredSeconds = Math.max(minSeconds, secondsSinceOnset / 2);
   return Math.min(preferredSeconds, secondsSinceOnset, MAX_WINDOW_SECONDS);
 }

@@ -76,7 +76,7 @@ describe('the displayed pitch', () => {
     expect(playPitch(57).reading?.noteMidi).toBe(57);
   });
 
-  it('outlasts a short gap and clears after silence', () => {
+  it('is held through a short gap and clears after silence', () => {
     const playPitch = createTuner();
     playPitch(45);
     expect(playPitch(null, 10).reading?.noteMidi).toBe(45);
@@ -127,7 +127,7 @@ describe('a tick', () => {
     expect(playPitch(45.04).tunedIndexes).toEqual([1]);
   });
 
-  it('is not earned by passing through the note or by a held reading', () => {
+  it('is not set by passing through the note or by a held reading', () => {
     const playPitch = createTuner();
     playPitch(45, 3);
     playPitch(45.2);
@@ -135,7 +135,7 @@ describe('a tick', () => {
     expect(playPitch(null, 10).tunedIndexes).toEqual([]);
   });
 
-  it('survives a sharp attack and a fretted note, but not a drift', () => {
+  it('is kept through a sharp attack and a fretted note, and removed by a drift', () => {
     const playPitch = createTuner({ tunedIndexes: [1] });
     playPitch(45.15, 4);
     expect(playPitch(46, 20).tunedIndexes).toEqual([1]);
