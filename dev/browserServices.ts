@@ -35,6 +35,7 @@ export function createBrowserServices(profile: BackendProfile) {
       audio: audioControls,
       backend,
       billing: billing.controls,
+      billingService: billing.service,
       connectivity,
       setTextScale: createTextScaler(),
     },

@@ -68,5 +68,5 @@ export async function runScene(browser: Browser, appUrl: string, scene: Scene): 
     await page.screenshot({ path: resolveProjectPath('screenshots', `${scene.name}.failure.png`) });
   }
   await page.context().close();
-  return errors;
+  return errors.filter((error) => !scene.expectedError?.test(error));
 }

@@ -23,5 +23,7 @@ export interface Scene {
   /** Signs in to a new account with these options. Without it the user is a visitor. */
   account?: AccountSeed;
   isLeftHanded?: boolean;
+  /** Matches the error that the scene causes on purpose. */
+  expectedError?: RegExp;
   run(context: SceneContext): Promise<void>;
 }

@@ -74,7 +74,11 @@ export function RootNavigator() {
           {isSignedIn && (
             <Stack.Group screenLayout={renderWithAccount}>
               <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP} />
-              <Stack.Screen name="Conversations" component={ConversationsScreen} />
+              <Stack.Screen
+                name="Conversations"
+                component={ConversationsScreen}
+                options={EDGE_SWIPE_ONLY}
+              />
               <Stack.Screen name="HandsFree" component={HandsFreeScreen} options={SLIDE_UP} />
               <Stack.Screen name="Memory" component={MemoryScreen} />
             </Stack.Group>

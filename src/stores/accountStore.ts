@@ -30,6 +30,8 @@ interface AccountState {
   initialLoad: Promise<void>;
   /** Reads the account as it is after this call. Never rejects. */
   refreshAccount: () => Promise<void>;
+  /** Refreshes if a read has run since `epochMs`. It may have seen credits that were only reserved. */
+  refreshIfReadSince: (epochMs: number) => void;
   setPlanStatus: (planStatus: PlanStatus) => void;
   setBalance: (balance: CreditBalance) => void;
 }
@@ -38,13 +40,23 @@ export function createAccountStore(account: AccountScope) {
   const { backend } = account.app.services;
   /** Counts purchases and turns, whose results are newer than a read that was already under way. */
   let localUpdateCount = 0;
-  const refreshAccount = coalesceCalls(() => loadAccount().catch(handleLoadError));
+  /** Infinity while a read is running. */
+  let lastReadEndMs = 0;
+
+  const refreshAccount = coalesceCalls(async () => {
+    lastReadEndMs = Infinity;
+    await loadAccount().catch(handleLoadError);
+    lastReadEndMs = Date.now();
+  });
 
   const store = createStore<AccountState>(() => ({
     profile: null,
     loadError: null,
     initialLoad: refreshAccount(),
     refreshAccount,
+    refreshIfReadSince(epochMs) {
+      if (lastReadEndMs >= epochMs) void refreshAccount();
+    },
     setPlanStatus: updateProfile,
     setBalance: (balance) => updateProfile({ balance }),
   }));
@@ -82,8 +94,8 @@ export function createAccountStore(account: AccountScope) {
   async function handleLoadError(error: unknown): Promise<void> {
     if (account.isDisposed) return;
     store.setState({ loadError: error });
-    // The account was deleted on another device.
-    if (getErrorCode(error) === 'unauthenticated') await backend.signOut();
+    // The account was deleted on another device. A failed sign-out is repeated at the next refresh.
+    if (getErrorCode(error) === 'unauthenticated') await backend.signOut().catch(() => {});
   }
 
   void readAccountCopy(account, PROFILE_FORMAT).then((storedProfile) => {

@@ -60,9 +60,12 @@ function createFakeAppLifecycle() {
 function interceptNetwork(connectivity) {
   const network = { requestUrls: [], sendRequest: nodeFetch };
   globalThis.fetch = async (url, options) => {
-    network.requestUrls.push(new Request(url).url);
-    if (!connectivity.isOnline) throw new TypeError('Network request failed');
-    return network.sendRequest(url, options);
+    const requestUrl = new URL(new Request(url).url);
+    network.requestUrls.push(requestUrl.href);
+    if (connectivity.isOnline) return network.sendRequest(url, options);
+    // A rejection would leave Auth's 30 s timer running. An empty body gives it the same error.
+    if (Number(requestUrl.port) === TEST_PROFILE.ports.auth) return new Response('');
+    throw new TypeError('Network request failed');
   };
   return network;
 }

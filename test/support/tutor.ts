@@ -30,9 +30,10 @@ export function countChatRequests(app) {
  */
 export function interceptNextRequest({ network }, isMatch, handleRequest) {
   const { sendRequest } = network;
+  let hasIntercepted = false;
   network.sendRequest = (url, options) => {
-    if (!isMatch(String(url))) return sendRequest(url, options);
-    network.sendRequest = sendRequest;
+    if (hasIntercepted || !isMatch(String(url))) return sendRequest(url, options);
+    hasIntercepted = true;
     return handleRequest(() => sendRequest(url, options));
   };
 }
@@ -40,7 +41,7 @@ export function interceptNextRequest({ network }, isMatch, handleRequest) {
 export const rejectRequest = () => Promise.reject(new TypeError('Network request failed'));
 
 /** Lets the server answer the next matching request, and keeps the reply until it is released. */
-export function holdNextReply(app, isMatch = isChatUrl) {
+export function delayNextReply(app, isMatch = isChatUrl) {
   let releaseReply;
   const release = new Promise((resolve) => (releaseReply = resolve));
   const serverAnswer = new Promise((resolve) => {
@@ -54,7 +55,7 @@ export function holdNextReply(app, isMatch = isChatUrl) {
   return { waitForServer: () => act(() => serverAnswer), releaseReply };
 }
 
-export function loseNextReply(app) {
+export function dropNextReply(app) {
   interceptNextRequest(app, isChatUrl, (sendRequest) => sendRequest().then(rejectRequest));
 }
 

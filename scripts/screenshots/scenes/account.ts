@@ -87,6 +87,20 @@ export const scenes: Scene[] = [
       await press('Settings');
       await waitForText('Payment problem');
       await capture('account-settings-grace');
+      await press('Sign out');
+      await capture('account-sign-out');
+    },
+  },
+  {
+    name: 'account-error-boundary',
+    account: { plan: 'none', credits: 0 },
+    expectedError: /is not a function/,
+    async run({ page, press, waitForText, capture }) {
+      // Plans that are not an array make the paywall throw as it renders.
+      await page.evaluate('fretsideDev.billingService.getPlans = async () => ({})');
+      await press('See plans');
+      await waitForText('A string snapped');
+      await capture('account-error-boundary', { isMainScreen: true });
     },
   },
 ];

@@ -1,9 +1,8 @@
 import { MAX_MEMORY_ITEM_COUNT, MAX_MESSAGE_LENGTH } from '@fretside/core';
-import type { Route } from 'playwright-core';
 
+import { interceptNextTurn } from '../interceptNextTurn';
 import type { Scene, SceneContext } from '../scene';
 
-const CHAT_URL = /\/chat$/;
 const SUBSCRIBER = { plan: 'active', credits: 10 } as const;
 
 async function askQuestion({ page, press }: SceneContext, text: string): Promise<void> {
@@ -14,10 +13,6 @@ async function askQuestion({ page, press }: SceneContext, text: string): Promise
 async function waitForBalance({ page }: SceneContext, creditCount: number): Promise<void> {
   await page.getByLabel(`${creditCount} credits. Top up`).waitFor();
   await page.evaluate(() => fretsideDev.audio.finishSpeech());
-}
-
-function holdChatRequest({ page }: SceneContext): Promise<Route> {
-  return new Promise((resolve) => void page.route(CHAT_URL, resolve));
 }
 
 export const scenes: Scene[] = [
@@ -45,20 +40,19 @@ export const scenes: Scene[] = [
       await capture('tutor-chat-report');
       await press('Close');
 
-      const heldRequest = holdChatRequest(context);
+      const request = interceptNextTurn(page);
       await askQuestion(context, 'What can I solo with over a blues in A?');
       await waitForText('Thinking…');
       await capture('tutor-chat-sending');
-      await (await heldRequest).abort();
+      await (await request).abort();
       await waitForText('Retry');
       await capture('tutor-chat-failed', { isMainScreen: true });
 
-      await page.unroute(CHAT_URL);
       // This answer arrives while another tab is on screen.
-      const heldRetry = holdChatRequest(context);
+      const retryRequest = interceptNextTurn(page);
       await press('Retry');
       await press('Tools');
-      await (await heldRetry).continue();
+      await (await retryRequest).continue();
       await page.getByLabel('7 credits. Top up').waitFor({ state: 'attached' });
       await press('Tutor');
       await capture('tutor-chat-scale');

@@ -3,9 +3,9 @@ import type { Page, Route } from 'playwright-core';
 
 import { queueTestTranscripts } from '../../../dev/testBackendClient';
 import { synthesizeSpeech } from '../../../test/support/syntheticSpeech';
+import { interceptNextTurn } from '../interceptNextTurn';
 import type { Scene, SceneContext } from '../scene';
 
-const CHAT_URL = /\/chat$/;
 const SUBSCRIBER = { plan: 'active', credits: 42 } as const;
 /** Outlasts one capture on a busy machine. */
 const LONG_SPEECH_SECONDS = 40;
@@ -22,11 +22,6 @@ async function playSpeech(page: Page, durationSeconds: number): Promise<void> {
 const stopInput = (page: Page) => page.evaluate(() => fretsideDev.audio.playSamples([], 1));
 const finishSpeech = (page: Page) => page.evaluate(() => fretsideDev.audio.finishSpeech());
 
-/** Resolves with the next turn's request, which waits until the scene answers it. */
-function holdNextTurn(page: Page): Promise<Route> {
-  return new Promise((resolve) => void page.route(CHAT_URL, resolve, { times: 1 }));
-}
-
 async function continueTurn(route: Route, transcript: string): Promise<void> {
   const idToken = route.request().headers().authorization!.replace('Bearer ', '');
   await queueTestTranscripts(idToken, [transcript]);
@@ -40,7 +35,7 @@ function refuseTurn(route: Route, code: ErrorCode, retryAfterSeconds?: number): 
 
 async function startTurn({ page, waitForText }: SceneContext): Promise<Route> {
   await waitForText(/^Listening$/);
-  const request = holdNextTurn(page);
+  const request = interceptNextTurn(page);
   await playSpeech(page, 1.5);
   return request;
 }
@@ -53,6 +48,16 @@ async function askHandsFree(context: SceneContext, transcript: string): Promise<
 async function openHandsFree({ page, press }: SceneContext): Promise<void> {
   await page.evaluate(() => fretsideDev.audio.setPermission(true));
   await press('Hands-free');
+}
+
+function setPageVisibility(page: Page, value: DocumentVisibilityState): Promise<void> {
+  return page.evaluate((visibilityState) => {
+    Object.defineProperty(document, 'visibilityState', {
+      value: visibilityState,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
 }
 
 export const scenes: Scene[] = [
@@ -88,7 +93,7 @@ export const scenes: Scene[] = [
     name: 'voice-loop',
     account: SUBSCRIBER,
     async run(context) {
-      const { page, waitForText, capture } = context;
+      const { page, press, waitForText, capture } = context;
       await openHandsFree(context);
       await waitForText(/^Listening$/);
       await capture('voice-loop-empty', { isMainScreen: true });
@@ -99,9 +104,12 @@ export const scenes: Scene[] = [
       await waitForText(/^Listening$/);
       await page.evaluate(() => fretsideDev.audio.setTone(196));
       await capture('voice-loop-listening', { isMainScreen: true });
+      await press('Show F fullscreen');
+      await capture('voice-loop-fullscreen', { isMainScreen: true, isLandscape: true });
+      await press('Close fullscreen');
       await page.evaluate(() => fretsideDev.audio.setTone(null));
 
-      const request = holdNextTurn(page);
+      const request = interceptNextTurn(page);
       await playSpeech(page, LONG_SPEECH_SECONDS);
       await waitForText('Hearing you');
       await capture('voice-loop-hearing');
@@ -171,6 +179,7 @@ export const scenes: Scene[] = [
       await capture('voice-stopped-offline');
       await page.evaluate(() => fretsideDev.connectivity.setOnline(true));
 
+      await capture('voice-stopped-unblocked');
       await page.evaluate(() => fretsideDev.audio.setStalled(true));
       await press('Start listening');
       await waitForText('Can’t hear you');
@@ -180,6 +189,42 @@ export const scenes: Scene[] = [
       await press('Start listening');
       await waitForText('Microphone is off');
       await capture('voice-stopped-denied');
+    },
+  },
+  {
+    name: 'voice-ended',
+    account: SUBSCRIBER,
+    async run(context) {
+      const { page, press, waitForText, capture } = context;
+      await openHandsFree(context);
+      await press('Turn voice replies off');
+      await waitForText(/^Listening$/);
+      await setPageVisibility(page, 'hidden');
+      await setPageVisibility(page, 'visible');
+      await waitForText('Welcome back');
+      await capture('voice-ended-backgrounded');
+
+      await press('Start listening');
+      for (let index = 0; index < 3; index++) {
+        await refuseTurn(await startTurn(context), 'tutor_unavailable');
+      }
+      await waitForText('Can’t reach your tutor');
+      await capture('voice-ended-failures');
+
+      await page.clock.install();
+      await press('Start listening');
+      await press('Pause listening');
+      await capture('voice-ended-paused');
+      await page.clock.fastForward('06:00');
+      await waitForText('Still there?');
+      await capture('voice-ended-idle');
+
+      // A successful refresh would find the plan still active.
+      await page.route(/\/documents/, (route) => route.fulfill({ status: 503, json: {} }));
+      await press('Start listening');
+      await refuseTurn(await startTurn(context), 'plan_required');
+      await waitForText('Your plan has ended');
+      await capture('voice-ended-plan');
     },
   },
 ];

@@ -1,5 +1,6 @@
 import Guitar from 'lucide-react-native/icons/guitar';
 import { Component, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { i18n } from '@/locales/i18n';
@@ -14,15 +15,21 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <EmptyState
-        icon={Guitar}
-        title={i18n.t('common.crashTitle')}
-        message={i18n.t('common.crashMessage')}
-        action={{
-          label: i18n.t('common.tryAgain'),
-          onPress: () => this.setState({ hasError: false }),
-        }}
-      />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <EmptyState
+          icon={Guitar}
+          title={i18n.t('common.crashTitle')}
+          message={i18n.t('common.crashMessage')}
+          action={{
+            label: i18n.t('common.tryAgain'),
+            onPress: () => this.setState({ hasError: false }),
+          }}
+        />
+      </ScrollView>
     );
   }
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

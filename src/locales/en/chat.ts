@@ -9,9 +9,9 @@ export const chat = {
   managePlan: 'Update',
   preview: {
     headline: 'Ask out loud. Keep playing.',
-    pitch: 'Get real shapes you can see and hear.',
+    message: 'Get real shapes you can see and hear.',
     expiredHeadline: 'Your plan has ended',
-    expiredPitch: 'Your conversations are still here to read.',
+    expiredMessage: 'Your conversations are still here to read.',
     question: 'Is there an easier F?',
     answer: 'Yes. Play just the top four strings. It’s the same chord with no full barre.',
     seePlans: 'See plans',
@@ -28,7 +28,7 @@ export const chat = {
   },
   composer: {
     label: 'Your question',
-    placeholder: 'Ask a guitar question',
+    placeholder: 'Ask a question',
     offlinePlaceholder: 'Reconnect to ask',
     send: 'Send',
     overLimit: 'Too long to send. Shorten your question.',

@@ -11,6 +11,9 @@ import { playHaptic } from '@/services/haptics';
 import { spacing } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
+/** Keeps both plans in view above the footer. */
+const MAX_CAPTION_FONT_SCALE = 1.4;
+
 interface PlanOptionProps {
   plan: Plan;
   isCurrent: boolean;
@@ -40,13 +43,21 @@ export function PlanOption({ plan, isCurrent, isSelected, onSelect }: PlanOption
         <SelectionIcon size={22} color={isSelected ? colors.text : colors.string} />
         <View style={styles.plan}>
           <Text variant="title">{name}</Text>
-          <Text variant="caption" color="secondaryText">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          >
             {credits}
           </Text>
         </View>
         <View style={styles.price}>
           <Text variant="title">{plan.localizedPrice}</Text>
-          <Text variant="caption" color="secondaryText">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          >
             {period}
           </Text>
         </View>

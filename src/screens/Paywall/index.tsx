@@ -18,7 +18,7 @@ import { useAppScope } from '@/stores/scopeContext';
 import { spacing } from '@/themes/tokens';
 
 import { LegalLinks } from './LegalLinks';
-import { Pitch } from './Pitch';
+import { Benefits } from './Benefits';
 import { PlanOption } from './PlanOption';
 import { usePlanPurchase } from './usePlanPurchase';
 
@@ -73,7 +73,7 @@ export function PaywallScreen() {
         </>
       }
     >
-      <Pitch />
+      <Benefits />
       {waitingCreditCount > 0 && (
         <Notice icon={Gift} text={t('paywall.waitingCredits', { count: waitingCreditCount })} />
       )}

@@ -40,7 +40,7 @@ export function PlanSummary({ planStatus: { entitlement, balance } }: { planStat
   const navigation = useNavigation();
   const openTopUp = useTopUpStore((state) => state.openTopUp);
   const creditCount = sumCredits(balance);
-  const heldBuckets = BUCKETS.filter((bucket) => balance[bucket] > 0);
+  const nonEmptyBuckets = BUCKETS.filter((bucket) => balance[bucket] > 0);
   const hasPlan = hasTutorAccess(entitlement);
   const spentCreditCount = hasPlan ? Math.max(0, entitlement.monthlyCredits - balance.monthly) : 0;
 
@@ -70,7 +70,7 @@ export function PlanSummary({ planStatus: { entitlement, balance } }: { planStat
         )}
       </View>
       <View style={[styles.meter, { backgroundColor: colors.fill }]}>
-        {heldBuckets.map((bucket) => (
+        {nonEmptyBuckets.map((bucket) => (
           <View
             key={bucket}
             style={{ flex: balance[bucket], backgroundColor: BUCKET_COLORS[bucket] }}
@@ -78,9 +78,9 @@ export function PlanSummary({ planStatus: { entitlement, balance } }: { planStat
         ))}
         <View style={{ flex: spentCreditCount }} />
       </View>
-      {heldBuckets.length > 0 && (
+      {nonEmptyBuckets.length > 0 && (
         <View style={styles.legend}>
-          {heldBuckets.map((bucket) => (
+          {nonEmptyBuckets.map((bucket) => (
             <View key={bucket} style={styles.legendItem}>
               <View style={[styles.dot, { backgroundColor: BUCKET_COLORS[bucket] }]} />
               <Text variant="caption" color="secondaryText">

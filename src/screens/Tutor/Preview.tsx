@@ -20,12 +20,12 @@ export function Preview({ isExpired = false }: { isExpired?: boolean }) {
   return (
     <EdgeFades>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={styles.pitch}>
+        <View style={styles.heading}>
           <Text variant="section" role="heading">
             {t(isExpired ? 'chat.preview.expiredHeadline' : 'chat.preview.headline')}
           </Text>
           <Text variant="callout" color="secondaryText">
-            {t(isExpired ? 'chat.preview.expiredPitch' : 'chat.preview.pitch')}
+            {t(isExpired ? 'chat.preview.expiredMessage' : 'chat.preview.message')}
           </Text>
         </View>
         <View style={styles.example}>
@@ -42,7 +42,7 @@ export function Preview({ isExpired = false }: { isExpired?: boolean }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingVertical: spacing.small },
-  pitch: { gap: 2, paddingHorizontal: spacing.gutter },
+  heading: { gap: 2, paddingHorizontal: spacing.gutter },
   example: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.tiny },
   answer: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.small },
 });

@@ -85,7 +85,10 @@ export function createAccountMachine(account: AccountScope): HandsFreeMachine {
     reportConditions();
     const cleanUps = [
       machine.open(),
-      accountStore.subscribe(reportConditions),
+      // After a refusal, the profile is stale until a refresh has replaced it.
+      accountStore.subscribe(({ profile }, previous) => {
+        if (profile !== previous.profile) reportConditions();
+      }),
       connectivityStore.subscribe(reportConditions),
       preferencesStore.subscribe(reportConditions),
     ];

@@ -161,6 +161,7 @@ export function createChatStore(account: AccountScope) {
     try {
       const response = await requestAnswer(account, { conversationId, messageId, ...input });
       if (response.outcome === 'answered') applyAnswer(response);
+      else accountStore.getState().refreshIfReadSince(turn.createdAt);
       removeTurn(turn);
       return response;
     } catch (error) {

@@ -14,6 +14,9 @@ const VARIANTS = {
   plain: { fill: null, text: 'text' },
 } satisfies Record<string, { fill: keyof ThemeColors | null; text: TextColor }>;
 
+/** Keeps a label and its detail on one line. */
+const MAX_DETAIL_FONT_SCALE = 1.4;
+
 interface ButtonProps {
   label: string;
   /** Follows the label in a regular weight: a price, for example. */
@@ -40,6 +43,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { fill, text } = VARIANTS[variant];
+  const maxFontScale = detail === undefined ? undefined : MAX_DETAIL_FONT_SCALE;
   return (
     <Touchable
       label={label}
@@ -63,10 +67,13 @@ export function Button({
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={text}
         isCentered
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}
-        {detail !== undefined && <Text color={text}>{` · ${detail}`}</Text>}
+        {detail !== undefined && (
+          <Text color={text} maxFontSizeMultiplier={maxFontScale}>{` · ${detail}`}</Text>
+        )}
       </Text>
     </Touchable>
   );

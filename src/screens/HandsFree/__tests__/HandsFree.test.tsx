@@ -4,7 +4,9 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { INT16_FULL_SCALE, PLAYBACK_SAMPLE_RATE } from '@/lib/audio/clip';
 import { createResampler } from '@/lib/audio/resampler';
 import { renderStrumPattern } from '@/lib/audio/strumPattern';
+import { createAccountStore } from '@/stores/accountStore';
 import { getAudioCoordinator } from '@/stores/audioCoordinator';
+import { createSessionStore } from '@/stores/sessionStore';
 
 import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
@@ -12,8 +14,10 @@ import { synthesizeRoomNoise } from '../../../../test/support/syntheticSpeech';
 import {
   askQuestion,
   countChatRequests,
+  interceptNextRequest,
   listStoredMessages,
-  loseNextReply,
+  rejectRequest,
+  dropNextReply,
   waitForBalance,
 } from '../../../../test/support/tutor';
 import {
@@ -159,7 +163,7 @@ test('a failed turn says so, and the next question is answered', async () => {
 
 test('a lost reply is fetched again without a second charge', async () => {
   const app = await openHandsFree();
-  loseNextReply(app);
+  dropNextReply(app);
 
   await completeTurn(app, QUESTION);
 
@@ -174,6 +178,19 @@ test('a rate limit ends the session and says how long to wait', async () => {
 
   expect(await screen.findByText(/Try again in 12 minutes\. You can still type/)).toBeOnTheScreen();
   await expectMicrophoneClosed(app);
+});
+
+test('a refusal for the plan stays on screen while the account cannot be read', async () => {
+  const app = await openHandsFree();
+  const { account } = app.scope.getInstance(createSessionStore).getState();
+  const accountStore = account.getInstance(createAccountStore);
+  refuseNextTurn(app, 'plan_required');
+  interceptNextRequest(app, (url) => url.includes(':batchGet'), rejectRequest);
+
+  await sayAloud(app, QUESTION);
+  await waitFor(() => expect(accountStore.getState().loadError).not.toBeNull());
+
+  expect(await screen.findByText('Your plan has ended')).toBeOnTheScreen();
 });
 
 test('the last credits get their whole answer, and a top-up allows listening again', async () => {

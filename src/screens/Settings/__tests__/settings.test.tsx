@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { createEmail, enterEmailedCode, submitEmail } from '../../../../test/support/signIn';
-import { holdNextReply } from '../../../../test/support/tutor';
+import { delayNextReply } from '../../../../test/support/tutor';
 
 const SUBSCRIBER = { plan: 'active', credits: 10 };
 
@@ -147,7 +147,7 @@ describe('account', () => {
 
   test('an account that was deleted on another device signs out on resuming, also during an earlier refresh', async () => {
     const app = await openSettings({ account: SUBSCRIBER });
-    const earlierRefresh = holdNextReply(app, (url) => url.endsWith('/refreshEntitlement'));
+    const earlierRefresh = delayNextReply(app, (url) => url.endsWith('/refreshEntitlement'));
     await app.setForeground(true);
     await earlierRefresh.waitForServer();
 

@@ -13,13 +13,13 @@ import {
   askQuestion,
   COMPOSER_LABEL,
   countChatRequests,
-  holdNextReply,
+  delayNextReply,
   interceptNextRequest,
   isChatUrl,
   listStoredConversations,
   listStoredMemoryItems,
   listStoredMessages,
-  loseNextReply,
+  dropNextReply,
   openConversation,
   rejectRequest,
   waitForBalance,
@@ -168,7 +168,7 @@ describe('composer', () => {
 describe('failed turns', () => {
   test('after a lost reply, Retry shows the stored answer without a second charge or message', async () => {
     const app = await renderApp({ account: { plan: 'active', credits: 1 } });
-    loseNextReply(app);
+    dropNextReply(app);
     await askQuestion(QUESTION);
     await waitForBalance(0);
     await pressControl('Retry');
@@ -194,7 +194,7 @@ describe('failed turns', () => {
 
   test('a turn that the server answered during an exit shows its answer after the restart', async () => {
     const app = await renderApp({ account: SUBSCRIBER });
-    const { waitForServer, releaseReply } = holdNextReply(app);
+    const { waitForServer, releaseReply } = delayNextReply(app);
     await askQuestion(QUESTION);
     await waitForServer();
 
@@ -237,7 +237,7 @@ describe('failed turns', () => {
     expect(await screen.findByLabelText('Retry')).toBeEnabled();
   });
 
-  test('a failed hands-free turn leaves nothing behind', async () => {
+  test('a failed hands-free turn leaves no pending question', async () => {
     const app = await renderApp({ account: SUBSCRIBER });
     await waitForBalance(10);
     const { account } = app.scope.getInstance(createSessionStore).getState();
@@ -269,7 +269,7 @@ describe('answers', () => {
     const app = await renderApp({
       account: { ...SUBSCRIBER, conversations: { conversationCount: 1 } },
     });
-    const { releaseReply } = holdNextReply(app);
+    const { releaseReply } = delayNextReply(app);
     await askQuestion(QUESTION);
     await screen.findByText('Thinking…');
     await openConversation('Question 1 of conversation 1');

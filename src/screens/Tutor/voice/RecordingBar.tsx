@@ -35,7 +35,7 @@ function RecordingTimer() {
   );
 }
 
-/** Takes the text field's place during a recording. */
+/** Replaces the text field during a recording. */
 export function RecordingBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -4,7 +4,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../../../../test/support/interactions';
 import { renderApp } from '../../../../../test/support/renderApp';
 import { synthesizeRoomNoise, synthesizeSpeech } from '../../../../../test/support/syntheticSpeech';
-import { askQuestion, countChatRequests, waitForBalance } from '../../../../../test/support/tutor';
+import {
+  askQuestion,
+  countChatRequests,
+  delayNextReply,
+  interceptNextRequest,
+  waitForBalance,
+} from '../../../../../test/support/tutor';
 import {
   expectMicrophoneClosed,
   pushAudio,
@@ -128,16 +134,41 @@ test('a recording without words costs nothing', async () => {
   expect((await app.backend.readAccount(app.account.uid)).balance.monthly).toBe(10);
 });
 
-test('a failed turn is retried with the same recording, and a tap stops its answer', async () => {
+test('a balance that was read during a refunded turn is read again', async () => {
   const app = await startRecording();
-  const { controls } = app.audio;
+  await sayAloud(app, '');
+  const { waitForServer, releaseReply } = delayNextReply(app);
+  await pressControl('Send recording');
+  await waitForServer();
+  const { entitlement } = await app.backend.readAccount(app.account.uid);
+  const result = { entitlement, balance: { monthly: 7, invite: 0, topup: 0 } };
+  const isRefreshUrl = (url) => url.endsWith('/refreshEntitlement');
+  interceptNextRequest(app, isRefreshUrl, async () => Response.json({ result }));
+  await app.setForeground(true);
+  await waitForBalance(7);
+
+  releaseReply();
+
+  expect(await waitForBalance(10)).toBeOnTheScreen();
+});
+
+test('a failed turn is retried with the same recording', async () => {
+  const app = await startRecording();
   await sayAloud(app, QUESTION);
   refuseNextTurn(app, 'tutor_unavailable');
   await pressControl('Send recording');
 
   await pressControl('Retry');
+
   await waitForBalance(7);
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+});
+
+test('the button beside the composer stops a spoken answer', async () => {
+  const { controls } = (await renderApp({ account: SUBSCRIBER })).audio;
+  await askQuestion(QUESTION);
   await waitFor(() => expect(controls.isSpeaking()).toBe(true));
+
   await pressControl('Stop speaking');
 
   await waitFor(() => expect(controls.isSpeaking()).toBe(false));

@@ -44,13 +44,13 @@ function Artwork({ width }: { width: number }) {
   );
 }
 
-export function Pitch() {
+export function Benefits() {
   const { width, height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= MIN_ARTWORK_WINDOW_HEIGHT;
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={styles.pitch}>
+    <View style={styles.benefits}>
       {isTall && <Artwork width={width} />}
       <Text variant="headline" role="heading" style={isTall && styles.largeHeadline}>
         {t('paywall.headline')}
@@ -72,7 +72,7 @@ export function Pitch() {
 }
 
 const styles = StyleSheet.create({
-  pitch: { gap: spacing.small },
+  benefits: { gap: spacing.small },
   artwork: { marginHorizontal: -spacing.gutter, marginBottom: spacing.tiny },
   largeHeadline: { fontSize: 32, lineHeight: 36, marginBottom: spacing.tiny },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
