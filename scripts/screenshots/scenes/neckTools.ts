@@ -43,13 +43,13 @@ async function captureChords({ press, capture, page }: SceneContext) {
   await capture('neck-chords-fullscreen', { isMainScreen: true, isLandscape: true });
   await press('Close fullscreen');
   await press('Back');
-  await searchField.fill('F#7#9');
+  await searchField.fill('Cdim7');
   await page
-    .getByRole('button', { name: /^F♯7♯9\. / })
+    .getByRole('button', { name: /^Cdim7\. / })
     .first()
     .click();
   await page.getByText('Notes', { exact: true }).click();
-  await capture('neck-chords-double-sharp', { isMainScreen: true });
+  await capture('neck-chords-double-flat', { isMainScreen: true });
 }
 
 async function captureShapes(context: SceneContext) {

@@ -1,5 +1,5 @@
 import { type FretRange, MAX_FRET } from '@fretside/core';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -52,9 +52,14 @@ export function ScrollingNeck({
   });
   const jumpToOffset = (x: number) => scrollRef.current?.scrollTo({ x, animated: false });
 
+  // Mounting and resizing jump, since an animation would race with `onContentSizeChange`.
+  const previousSize = useRef({ width: 0, height: 0 });
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: focusOffset, animated: isScrollAnimated });
-  }, [focusOffset, isScrollAnimated, scrollRef]);
+    const isResized =
+      previousSize.current.width !== width || previousSize.current.height !== height;
+    previousSize.current = { width, height };
+    scrollRef.current?.scrollTo({ x: focusOffset, animated: isScrollAnimated && !isResized });
+  }, [focusOffset, width, height, isScrollAnimated, scrollRef]);
 
   useEffect(() => {
     if (soundingFret === undefined) return;

@@ -6,7 +6,7 @@ import { spacing } from '@/themes/tokens';
 
 const MIN_NECK_HEIGHT = 210;
 const MAX_NECK_HEIGHT = 320;
-const NECK_HEIGHT_FRACTION = 0.3;
+const NECK_HEIGHT_FRACTION = 0.285;
 
 /** The padding and border on both sides of a `Card`. */
 export const CARD_INSET = 2 * (spacing.card + 1);

@@ -210,10 +210,7 @@ describe('fullscreen', () => {
     }
 
     beforeEach(() => setWindow(portraitWindow));
-    afterEach(() => {
-      jest.useRealTimers();
-      setWindow(initialWindow);
-    });
+    afterEach(() => setWindow(initialWindow));
 
     test('the screen beneath keeps its portrait layout', async () => {
       const cardWidth = await rotateFullscreen();
@@ -223,13 +220,11 @@ describe('fullscreen', () => {
 
     test('the screen follows a window that stays in landscape after closing', async () => {
       const cardWidth = await rotateFullscreen();
-      jest.useFakeTimers();
 
       fireEvent.press(screen.getByLabelText('Close fullscreen'));
 
       expect(listNeckWidths()).toEqual([cardWidth]);
-      act(() => jest.runOnlyPendingTimers());
-      expect(listNeckWidths()[0]).toBeGreaterThan(cardWidth);
+      await waitFor(() => expect(listNeckWidths()[0]).toBeGreaterThan(cardWidth));
     });
   });
 });
