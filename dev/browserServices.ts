@@ -11,7 +11,11 @@ import { createFakeBilling } from './fakeBilling';
 import { createFakeConnectivity } from './fakeConnectivity';
 
 /** A desktop browser can neither rotate nor needs to stay awake. */
-const browserDisplay: Display = { lockOrientation() {}, setKeepAwake() {} };
+const browserDisplay: Display = {
+  lockOrientation() {},
+  setKeepAwake() {},
+  interceptBackButton: () => () => {},
+};
 
 /** Returns the stand-ins for a browser, and the controls that captures and the console use. */
 export function createBrowserServices(profile: BackendProfile) {

@@ -8,6 +8,7 @@ import { setLogLevel } from 'firebase/firestore/lite';
 import { createApp } from '@/App';
 import { createFirebaseBackend } from '@/services/backend/firebaseBackend';
 import { createPersistentAuth } from '@/services/backend/persistentAuth';
+import { expoDisplay } from '@/services/display';
 import { createAccountStore } from '@/stores/accountStore';
 import { createSessionStore } from '@/stores/sessionStore';
 
@@ -41,6 +42,8 @@ function createFakeDisplay() {
     keepAwakeTags: new Set(),
     lockOrientation: (orientation) => (display.orientation = orientation),
     setKeepAwake: (tag, isAwake) => display.keepAwakeTags[isAwake ? 'add' : 'delete'](tag),
+    // React Native's own mock of BackHandler stands in for the device.
+    interceptBackButton: expoDisplay.interceptBackButton,
   };
   return display;
 }

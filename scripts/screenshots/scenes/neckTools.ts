@@ -56,6 +56,9 @@ async function captureShapes(context: SceneContext) {
   const { press, capture, page } = context;
   await press('CAGED & power');
   await capture('neck-shapes-caged', { isMainScreen: true });
+  await press('Play C');
+  await page.getByTestId('sounding-barre').waitFor();
+  await capture('neck-shapes-sounding');
   await page.getByText('Power', { exact: true }).click();
   await capture('neck-shapes-power');
   await page.getByText('Triads', { exact: true }).click();

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlayButton } from '@/components/DiagramActions/PlayButton';
@@ -36,12 +36,9 @@ function useLandscapeSession(onClose: () => void): void {
   useEffect(() => {
     Keyboard.dismiss();
     display.lockOrientation('landscape');
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
+    const releaseBackButton = display.interceptBackButton(onClose);
     return () => {
-      subscription.remove();
+      releaseBackButton();
       stopDiagram();
       display.lockOrientation('portrait');
     };

@@ -40,7 +40,7 @@ export function StringMarks({ geometry, barres, mutedStringIndexes }: StringMark
           y1={getStringY(fromStringIndex)}
           y2={getStringY(toStringIndex)}
           stroke={accentColors.tone}
-          strokeWidth={markerRadius * 1.45}
+          strokeWidth={geometry.barreWidth}
           strokeLinecap="round"
         />
       ))}

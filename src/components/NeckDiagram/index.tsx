@@ -4,6 +4,7 @@ import { getPositionKey } from '@/lib/diagrams/neckGeometry';
 
 import { AnimatedMarker } from './AnimatedMarker';
 import { NeckPicture } from './NeckPicture';
+import { SoundingBarre } from './SoundingBarre';
 import { TouchTargets } from './TouchTargets';
 import type { NeckDiagramProps } from './types';
 import { useNeckGeometry } from './useNeckGeometry';
@@ -23,6 +24,10 @@ export function NeckDiagram({
 }: NeckDiagramProps) {
   const geometry = useNeckGeometry(frameProps);
   const isDescribed = description !== undefined;
+  // A strum reaches the highest string of a barre last.
+  const soundingBarres = barres.filter(({ toStringIndex }) =>
+    soundingMarkers.some(({ stringIndex }) => stringIndex === toStringIndex),
+  );
 
   return (
     <View style={{ width: geometry.width, height: geometry.height }}>
@@ -35,6 +40,9 @@ export function NeckDiagram({
           isAnimated={isAnimated}
         />
       </View>
+      {soundingBarres.map((barre) => (
+        <SoundingBarre key={barre.finger} geometry={geometry} barre={barre} />
+      ))}
       {soundingMarkers
         .filter(({ fret }) => geometry.isFretVisible(fret))
         .map((marker) => (

@@ -65,6 +65,7 @@ export function createNeckGeometry(frame: NeckFrame) {
     stringSpacing,
     numberRowHeight,
     markerRadius,
+    barreWidth: markerRadius * 1.45,
     outlineWidth: Math.max(1.3, markerRadius * 0.15),
     boardTop: stringSpacing * 0.2,
     boardHeight: stringSpacing * (STRING_COUNT - 0.4),

@@ -127,6 +127,16 @@ describe('playback', () => {
     },
   );
 
+  test('a barre is highlighted once the strum has crossed it', async () => {
+    const app = await renderTool('CAGED & power');
+    await playDiagram(app, 'C');
+    expect(screen.queryByTestId('sounding-barre')).toBeNull();
+
+    app.audio.controls.advancePlayback(0.8);
+
+    expect(await screen.findByTestId('sounding-barre')).toBeOnTheScreen();
+  });
+
   test('a second diagram replaces the first', async () => {
     const app = await renderTool('Circle of fifths');
     const firstPlayer = await playDiagram(app, 'C major');
