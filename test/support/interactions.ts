@@ -26,7 +26,7 @@ export async function selectSegment(segmentLabel) {
     ({ type, props }) => type === 'RNCSegmentedControl' && props.values.includes(segmentLabel),
   );
   await act(async () => {
-    if (!nativeControl) return fireEvent.press(screen.getByText(segmentLabel));
+    if (!nativeControl) return fireEvent.press(screen.getByLabelText(segmentLabel));
     const selectedSegmentIndex = nativeControl.props.values.indexOf(segmentLabel);
     fireEvent(nativeControl, 'change', { nativeEvent: { selectedSegmentIndex } });
   });
