@@ -44,7 +44,6 @@ export function startClipPlayback(
   return {
     completion: promise,
     stop: () => settle('stopped'),
-    getPositionSeconds: () => loadedClip?.readClock() ?? 0,
     getStepIndex: () =>
       loadedClip && findStepIndex(loadedClip.clip.onsetSeconds, loadedClip.readClock()),
   };

@@ -66,8 +66,6 @@ export interface Playback {
 }
 
 export interface ClipPlayback extends Playback {
-  /** 0 until the clip sounds. Cheap enough to call every frame. */
-  getPositionSeconds(): number;
   /** The index into `Clip.onsetSeconds` that is sounding; null before the start and after the end. */
   getStepIndex(): number | null;
 }
