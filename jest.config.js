@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/(dev/)?(functions/)?dist'];
 
@@ -46,6 +48,8 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 90_000,
+  // Jest's default leaves one core idle, which on two cores runs every file in sequence.
+  maxWorkers: Math.max(2, Math.min(4, availableParallelism() - 1)),
   projects: [
     nodeProject,
     createNativeProject('ios', ['**/*.test.tsx']),

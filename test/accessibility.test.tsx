@@ -186,7 +186,8 @@ const VISITS_BY_ROUTE = {
   },
   async EarRound() {
     await openTool(/^Ear training/);
-    await visitControls(/^Intervals, level 1/, /^Octave/);
+    // The choices are random, and any of them leads to the feedback.
+    await visitControls(/^Intervals, level 1/, /^(Major \w+|Perfect \w+|Octave)$/);
     await visitSheets('Close');
   },
   async PlayAlong() {
