@@ -1,4 +1,4 @@
-import { getNoteName, type ResolvedShape } from '@fretside/core';
+import { formatNoteName, type ResolvedShape } from '@fretside/core';
 
 import type { Answer } from '@/lib/earTraining/answers';
 import type { Exercise } from '@/lib/earTraining/levels';
@@ -30,7 +30,7 @@ export function getAnswerName(answer: Answer, preferFlats: boolean): string {
     case 'chord_quality':
       return t(`earTraining.qualities.${answer.quality}.name`);
     case 'note_on_string':
-      return getNoteName(getPositionMidi(answer), preferFlats);
+      return formatNoteName(getPositionMidi(answer), preferFlats);
   }
 }
 

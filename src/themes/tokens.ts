@@ -23,9 +23,9 @@ const lightColors = {
   dangerText: '#c81e1e',
 };
 
-export type ThemeColors = Record<keyof typeof lightColors, string>;
+export type ColorPalette = Record<keyof typeof lightColors, string>;
 
-const darkColors: ThemeColors = {
+const darkColors: ColorPalette = {
   page: '#000000',
   card: '#1c1c1e',
   fill: '#2a2a2d',

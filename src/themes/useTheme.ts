@@ -1,10 +1,10 @@
 import { useColorScheme } from 'react-native';
 
-import { type ThemeColors, themeColors } from './tokens';
+import { type ColorPalette, themeColors } from './tokens';
 
 interface Theme {
   scheme: 'light' | 'dark';
-  colors: ThemeColors;
+  colors: ColorPalette;
 }
 
 const LIGHT_THEME: Theme = { scheme: 'light', colors: themeColors.light };

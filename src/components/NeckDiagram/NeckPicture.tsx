@@ -6,7 +6,7 @@ import type { DrawnMarker } from '@/lib/diagrams/drawnMarkers';
 import { getPositionKey } from '@/lib/diagrams/neckGeometry';
 
 import { AnimatedMarker } from './AnimatedMarker';
-import { Fretboard } from './Fretboard';
+import { NeckSurface } from './NeckSurface';
 import { Markers } from './Markers';
 import { StringMarks, type StringMarksProps } from './StringMarks';
 
@@ -34,7 +34,7 @@ export const NeckPicture = memo(function NeckPicture({
   return (
     <>
       <Svg width={Math.ceil(geometry.width)} height={Math.ceil(geometry.height)}>
-        <Fretboard geometry={geometry} />
+        <NeckSurface geometry={geometry} />
         <StringMarks {...markProps} />
         <Markers geometry={geometry} markers={staticMarkers} />
       </Svg>

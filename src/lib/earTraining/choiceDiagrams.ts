@@ -2,7 +2,7 @@ import {
   createIntervalReading,
   getChordSemitones,
   getFretMidi,
-  getNoteName,
+  formatNoteName,
   getPitchClass,
   MUTED_FRET,
   type NeckMarker,
@@ -82,7 +82,7 @@ function resolveInterval(origin: NeckPosition, signedSemitones: number, preferFl
 function resolveNoteOnString(origin: NeckPosition, fret: number, preferFlats: boolean) {
   const notes = [origin, { ...origin, fret }].map((position) => ({
     ...position,
-    noteName: getNoteName(getPositionMidi(position), preferFlats),
+    noteName: formatNoteName(getPositionMidi(position), preferFlats),
     degree: null,
     isRoot: position.fret === 0,
   }));

@@ -1,4 +1,4 @@
-import type { ProgressionChord, ResolvedProgression } from '@fretside/core';
+import type { TimedChord, ResolvedProgression } from '@fretside/core';
 
 import { getMeter } from '@/lib/audio/meter';
 
@@ -41,7 +41,7 @@ export function listChartRows(bars: readonly ChartBar[], maxChordsPerRow: number
 
 interface ChordChange {
   /** Null where the progression ends first. */
-  chord: ProgressionChord | null;
+  chord: TimedChord | null;
   /** The bars until the change, the present one included. */
   barCount: number;
 }
@@ -58,7 +58,7 @@ export function findNextChange(
   ];
   const { beatsPerBar } = getMeter(timeSig);
   let beatCount = 0;
-  let chord: ProgressionChord | null = null;
+  let chord: TimedChord | null = null;
   for (const upcomingChord of upcomingChords) {
     if (upcomingChord.name !== chords[chordIndex]!.name) {
       chord = upcomingChord;

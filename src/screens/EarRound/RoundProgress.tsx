@@ -15,7 +15,7 @@ const MIN_HIGHLIGHTED_STREAK = 3;
 /** Keeps the three figures on one line. */
 const MAX_FONT_SCALE = 1.3;
 
-function Segment({ result, isCurrent }: { result: boolean | undefined; isCurrent: boolean }) {
+function ProgressStep({ result, isCurrent }: { result: boolean | undefined; isCurrent: boolean }) {
   const { colors } = useTheme();
   if (result === undefined) {
     const backgroundColor = isCurrent ? accentColors.earTraining : colors.fill;
@@ -45,7 +45,11 @@ export function RoundProgress({ questionIndex, score }: RoundProgressProps) {
     <View style={styles.progress}>
       <View aria-hidden style={styles.segments}>
         {Array.from({ length: QUESTION_COUNT }, (_, index) => (
-          <Segment key={index} result={score.results[index]} isCurrent={index === questionIndex} />
+          <ProgressStep
+            key={index}
+            result={score.results[index]}
+            isCurrent={index === questionIndex}
+          />
         ))}
       </View>
       <View style={styles.figures}>

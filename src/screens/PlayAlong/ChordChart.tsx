@@ -1,4 +1,4 @@
-import type { ProgressionChord } from '@fretside/core';
+import type { TimedChord } from '@fretside/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ import { useDisplayedChordIndex, usePlayAlong } from './playAlongContext';
 const CELL_RADIUS = 10;
 
 interface ChartCellProps {
-  chord: ProgressionChord;
+  chord: TimedChord;
   chordIndex: number;
   barIndex: number;
   isCurrent: boolean;

@@ -1,4 +1,4 @@
-import { getNoteName, getOctave } from '@fretside/core';
+import { formatNoteName, getOctave } from '@fretside/core';
 import { useTranslation } from 'react-i18next';
 
 import { usePreference } from '@/stores/preferencesStore';
@@ -12,9 +12,9 @@ export function useNoteLabels() {
 
   return {
     /** "F♯" */
-    formatName: (midi: number) => getNoteName(midi, preferFlats),
+    formatName: (midi: number) => formatNoteName(midi, preferFlats),
     /** "F♯3" */
-    formatNote: (midi: number) => `${getNoteName(midi, preferFlats)}${getOctave(midi)}`,
+    formatNote: (midi: number) => `${formatNoteName(midi, preferFlats)}${getOctave(midi)}`,
     /** "6th" */
     formatOrdinal: getStringOrdinal,
     /** "6th string" */

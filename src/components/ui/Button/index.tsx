@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, type ThemeColors } from '@/themes/tokens';
+import { radii, sizes, spacing, type ColorPalette } from '@/themes/tokens';
 import { useTheme } from '@/themes/useTheme';
 
 import { Text, type TextColor } from '../Text';
@@ -12,7 +12,7 @@ const VARIANTS = {
   secondary: { fill: 'fill', text: 'text' },
   destructive: { fill: 'dangerText', text: 'invertedText' },
   plain: { fill: null, text: 'text' },
-} satisfies Record<string, { fill: keyof ThemeColors | null; text: TextColor }>;
+} satisfies Record<string, { fill: keyof ColorPalette | null; text: TextColor }>;
 
 /** Keeps a label and its detail on one line. */
 const MAX_DETAIL_FONT_SCALE = 1.4;

@@ -6,11 +6,11 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { textStyles, type ThemeColors } from '@/themes/tokens';
+import { textStyles, type ColorPalette } from '@/themes/tokens';
 import { useFontScale } from '@/themes/useFontScale';
 import { useTheme } from '@/themes/useTheme';
 
-export type TextColor = Extract<keyof ThemeColors, 'text' | `${string}Text`>;
+export type TextColor = Extract<keyof ColorPalette, 'text' | `${string}Text`>;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;

@@ -1,4 +1,4 @@
-import { getNoteName, getPitchClass, STANDARD_TUNING } from '@fretside/core';
+import { formatNoteName, getPitchClass, STANDARD_TUNING } from '@fretside/core';
 import fc from 'fast-check';
 import { Chord, Interval, Note } from 'tonal';
 
@@ -98,7 +98,7 @@ describe('the sounding notes', () => {
     checkChoices('note_on_string', ({ question, choice, diagram, midis, preferFlats }) => {
       const { stringIndex } = question.origin;
       expect(midis[0]).toBe(STANDARD_TUNING[stringIndex]);
-      expect(getAnswerName(choice, preferFlats)).toBe(getNoteName(midis[1], preferFlats));
+      expect(getAnswerName(choice, preferFlats)).toBe(formatNoteName(midis[1], preferFlats));
       expect(diagram.markers.map((marker) => marker.stringIndex)).toEqual([
         stringIndex,
         stringIndex,

@@ -1,7 +1,7 @@
 import {
   convertMidiToFrequency,
   formatAccidentals,
-  getNoteName,
+  formatNoteName,
   getOctave,
   listRootNames,
   parseNoteName,
@@ -37,8 +37,8 @@ test.each([
   expect(formatAccidentals(text)).toBe(expectedText);
 });
 
-test('getNoteName follows the preference for MIDI numbers and pitch classes', () => {
-  expect([getNoteName(61, false), getNoteName(1, true), getNoteName(64, true)]).toEqual([
+test('formatNoteName follows the preference for MIDI numbers and pitch classes', () => {
+  expect([formatNoteName(61, false), formatNoteName(1, true), formatNoteName(64, true)]).toEqual([
     'C♯',
     'D♭',
     'E',

@@ -138,7 +138,7 @@ export interface KeyChord extends ResolvedChord {
   numeral: string;
 }
 
-export interface ProgressionChord extends KeyChord {
+export interface TimedChord extends KeyChord {
   /** Counts the time signature's denominator. */
   beats: number;
   /** Start and length in tempo units: multiply by 60 / bpm for seconds. */
@@ -155,7 +155,7 @@ export interface ResolvedProgression extends StrumTiming {
   tonicPitchClass: number;
   mode: ProgressionMode;
   bpm: number;
-  chords: ProgressionChord[];
+  chords: TimedChord[];
   /** Length of all chords, in tempo units. */
   totalDuration: number;
   soloScale: Extract<DiagramSpec, { type: 'scale' }>;

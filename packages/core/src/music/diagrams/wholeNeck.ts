@@ -2,7 +2,7 @@ import type { ScaleId } from '../../contracts/diagramSpec';
 import { MAX_FRET } from '../theory/fretboard';
 import {
   formatAccidentals,
-  getNoteName,
+  formatNoteName,
   getNotePitchClass,
   type SpellingOptions,
 } from '../theory/notes';
@@ -60,7 +60,7 @@ export function resolveNoteMap(
   for (const note of notes) {
     const pitchClass = getNotePitchClass(note);
     const noteName =
-      preferFlats === undefined ? formatAccidentals(note) : getNoteName(pitchClass, preferFlats);
+      preferFlats === undefined ? formatAccidentals(note) : formatNoteName(pitchClass, preferFlats);
     tonesByPitchClass.set(pitchClass, { pitchClass, noteName, degree: null });
   }
   const tones = [...tonesByPitchClass.values()];

@@ -7,7 +7,7 @@ import {
 import type { Chord } from '../theory/chords';
 import { getPitchClass } from '../theory/notes';
 
-export interface ChordMatch extends Chord {
+export interface ChordCandidate extends Chord {
   omittedDegrees: string[];
   /** Lower is a better name. */
   cost: number;
@@ -47,7 +47,7 @@ function getBassCost({ root, quality }: Omit<Chord, 'slashBass'>, bass: number):
 }
 
 /** Returns every chord that the distinct pitch classes spell over `bass`, the best name first. */
-export function matchChords(pitchClasses: readonly number[], bass: number): ChordMatch[] {
+export function matchChords(pitchClasses: readonly number[], bass: number): ChordCandidate[] {
   const upperPitchClasses = pitchClasses.filter((pitchClass) => pitchClass !== bass);
   const wholeMatches = pitchClasses.flatMap((root) => matchQualities(pitchClasses, root));
   const upperMatches =

@@ -3,9 +3,9 @@ import type { ResolvedShape } from '../diagrams/types';
 import type { ChordQuality } from '../theory/chordQualities';
 import { spellChord } from '../theory/chords';
 import { assertValidFrets, listSoundingMidis } from '../theory/fretboard';
-import { getNoteName, getPitchClass, type SpellingOptions } from '../theory/notes';
+import { formatNoteName, getPitchClass, type SpellingOptions } from '../theory/notes';
 import { spellRoot, spellTone, type SpelledTone } from '../theory/spelling';
-import { matchChords, type ChordMatch } from './matchChords';
+import { matchChords, type ChordCandidate } from './matchChords';
 
 /** One way to name a shape. */
 export interface ChordReading {
@@ -47,7 +47,7 @@ const INTERVALS = [
 ] as const;
 
 function createChordReading(
-  match: Omit<ChordMatch, 'cost'>,
+  match: Omit<ChordCandidate, 'cost'>,
   options: SpellingOptions,
 ): ChordReading {
   const { root, quality, slashBass, omittedDegrees } = match;
@@ -140,7 +140,7 @@ export function resolveShape(
     reading?.tones ??
     pitchClasses.map((pitchClass) => ({
       pitchClass,
-      noteName: getNoteName(pitchClass, preferFlats),
+      noteName: formatNoteName(pitchClass, preferFlats),
       degree: null,
     }));
   return { ...createShapeLayout(frets, null, tones), type: 'shape', name: reading?.name ?? null };

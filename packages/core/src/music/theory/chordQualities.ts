@@ -1,4 +1,4 @@
-import { getDegreeName, getIntervalPitchClass } from './spelling';
+import { formatDegree, getIntervalPitchClass } from './spelling';
 
 /**
  * Intervals use tonal's notation. `optional` lists the tones that a six-string
@@ -116,7 +116,7 @@ export function listChordTones(quality: ChordQuality): readonly ChordTone[] {
   const tones = intervals.map((interval) => ({
     interval,
     semitones: getIntervalPitchClass(interval),
-    degree: getDegreeName(interval),
+    degree: formatDegree(interval),
     isOptional: optionalIntervals.includes(interval),
   }));
   tonesByQuality.set(quality, tones);

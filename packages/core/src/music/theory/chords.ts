@@ -7,13 +7,7 @@ import {
   type ChordQuality,
 } from './chordQualities';
 import { formatAccidentals, getNotePitchClass, getPitchClass, type SpellingOptions } from './notes';
-import {
-  getDegreeName,
-  simplifyNoteName,
-  spellRoot,
-  spellTone,
-  type SpelledTone,
-} from './spelling';
+import { formatDegree, simplifyNoteName, spellRoot, spellTone, type SpelledTone } from './spelling';
 
 /** A chord without a spelling or a shape. `root` and `slashBass` are pitch classes. */
 export interface Chord {
@@ -48,7 +42,7 @@ export function spellChordFromRoot(
     bassTone = {
       pitchClass: slashBass,
       noteName: formatAccidentals(simplifyNoteName(transpose(rootName, interval))),
-      degree: getDegreeName(interval),
+      degree: formatDegree(interval),
     };
     tones.push(bassTone);
   }

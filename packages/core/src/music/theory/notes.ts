@@ -31,7 +31,7 @@ export function getAsciiNoteName(midi: number, preferFlats: boolean): string {
 }
 
 /** Returns the display name of a MIDI number or pitch class: "C♯", "D♭". */
-export function getNoteName(midi: number, preferFlats: boolean): string {
+export function formatNoteName(midi: number, preferFlats: boolean): string {
   return formatAccidentals(getAsciiNoteName(midi, preferFlats));
 }
 

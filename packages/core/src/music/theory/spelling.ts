@@ -30,7 +30,7 @@ export function getIntervalPitchClass(interval: string): number {
 }
 
 /** Returns the display degree of a tonal interval: "3m" gives "♭3". */
-export function getDegreeName(interval: string): string {
+export function formatDegree(interval: string): string {
   const { alt, num } = getTonalInterval(interval);
   return formatAlteration(alt) + num;
 }
@@ -44,7 +44,7 @@ export function spellTone(rootName: string, interval: string): SpelledTone {
   return {
     pitchClass: getNotePitchClass(noteName),
     noteName: formatAccidentals(noteName),
-    degree: getDegreeName(interval),
+    degree: formatDegree(interval),
   };
 }
 

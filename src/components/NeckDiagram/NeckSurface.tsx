@@ -20,7 +20,7 @@ const INLAY_STRING_OFFSETS: Partial<Record<number, number[]>> = {
 const NOMINAL_STRING_SPACING = 30;
 
 /** The neck without markers: board, inlays, frets, strings, nut and fret numbers. */
-export const Fretboard = memo(function Fretboard({ geometry }: { geometry: NeckGeometry }) {
+export const NeckSurface = memo(function NeckSurface({ geometry }: { geometry: NeckGeometry }) {
   const { colors } = useTheme();
   const { frets, firstFret, lastFret, boardTop, boardHeight, getWireX, getFretX } = geometry;
   const lineScale = clamp(geometry.stringSpacing / NOMINAL_STRING_SPACING, 0.5, 1.3);
