@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressControl } from './interactions';
 
@@ -9,8 +9,16 @@ export async function askQuestion(text) {
   await pressControl('Send');
 }
 
+export const getBalanceLabel = (creditCount) => new RegExp(`^${creditCount} credits?\\. Top up$`);
+
+/** Also waits for a running turn, since an account read during it shows the reserved balance. */
 export function waitForBalance(creditCount) {
-  return screen.findByLabelText(new RegExp(`^${creditCount} credits?\\. Top up$`));
+  return waitFor(() => {
+    const balance = screen.queryByLabelText(getBalanceLabel(creditCount));
+    if (!balance) throw new Error(`No balance of ${creditCount} credits is shown`);
+    if (screen.queryByText('Thinking…')) throw new Error('A turn is still running');
+    return balance;
+  });
 }
 
 export async function openConversation(title) {

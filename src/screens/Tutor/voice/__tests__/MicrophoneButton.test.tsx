@@ -8,6 +8,7 @@ import {
   askQuestion,
   countChatRequests,
   delayNextReply,
+  getBalanceLabel,
   interceptNextRequest,
   waitForBalance,
 } from '../../../../../test/support/tutor';
@@ -145,7 +146,7 @@ test('a balance that was read during a refunded turn is read again', async () =>
   const isRefreshUrl = (url) => url.endsWith('/refreshEntitlement');
   interceptNextRequest(app, isRefreshUrl, async () => Response.json({ result }));
   await app.setForeground(true);
-  await waitForBalance(7);
+  await screen.findByLabelText(getBalanceLabel(7));
 
   releaseReply();
 
