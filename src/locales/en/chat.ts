@@ -87,5 +87,4 @@ export const chat = {
     keyChords: { label: 'Chords in this key', question: 'Which chords are in {{name}}?' },
     majorScale: { label: 'Major scale', question: 'Show me the {{name}} major scale' },
   },
-  keyNames: { major: '{{tonic}} major', minor: '{{tonic}} minor' },
 } as const;

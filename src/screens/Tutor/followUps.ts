@@ -1,5 +1,6 @@
-import type { KeyMode, ResolvedDiagram } from '@fretside/core';
+import type { ResolvedDiagram } from '@fretside/core';
 
+import { getKeyName } from '@/locales/diagramText';
 import type { chat } from '@/locales/en/chat';
 import { i18n } from '@/locales/i18n';
 
@@ -13,10 +14,6 @@ function createFollowUp(id: keyof typeof chat.followUps, name = ''): FollowUp {
     label: i18n.t(`chat.followUps.${id}.label`),
     question: i18n.t(`chat.followUps.${id}.question`, { name }),
   };
-}
-
-function getKeyName(tonic: string, mode: KeyMode): string {
-  return i18n.t(`chat.keyNames.${mode}`, { tonic });
 }
 
 /** Returns the questions that a learner is likely to ask after seeing this card. */
